@@ -1,0 +1,5 @@
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  getTime(): number;
+  is24HourFormat(): boolean;
+}

@@ -1,0 +1,11 @@
+export type {
+  CalendarDate,
+  DocumentType,
+  Flag,
+  FlagCode,
+  Verdict,
+} from '../screening/types';
+export type * from './date-time-picker';
+export type * from './navigation';
+export type * from './records';
+export type * from './viewfinder';
