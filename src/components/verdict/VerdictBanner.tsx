@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, textVariants, usePalette } from '../../themes';
+import type { Scan } from '../../types';
+import Icon from '../icons/Icon';
+import ThemedText from '../texts/ThemedText';
+import { formatAge } from './scan-labels';
+
+interface VerdictBannerProps {
+  scan: Scan;
+  /** Identifies the scan, for example by its time. */
+  caption: string;
+}
+
+export default function VerdictBanner({ scan, caption }: VerdictBannerProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const verdictLabel = t(`common.verdict.${scan.verdict}`);
+  const hasAge = scan.ageAtScan !== null;
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-label={`${verdictLabel}. ${formatAge(scan, t)}. ${caption}`}
+      testID="verdict-banner"
+      style={[styles.banner, { backgroundColor: palette[scan.verdict] }]}
+    >
+      <ThemedText variant="control" color="onFill" isCentered>
+        {caption}
+      </ThemedText>
+      <View style={styles.verdictRow}>
+        <Icon
+          name={scan.verdict}
+          size={textVariants.verdict.fontSize}
+          color="onFill"
+        />
+        <ThemedText variant="verdict" color="onFill">
+          {verdictLabel}
+        </ThemedText>
+      </View>
+      <View style={styles.ageRow}>
+        {hasAge && (
+          <ThemedText variant="age" color="onFill" testID="verdict-age">
+            {scan.ageAtScan}
+          </ThemedText>
+        )}
+        <ThemedText variant="button" color="onFill">
+          {t(hasAge ? 'common.document.ageUnit' : 'common.document.ageUnread')}
+        </ThemedText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignItems: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.dialog,
+  },
+  verdictRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  ageRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+});
