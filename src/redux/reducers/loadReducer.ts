@@ -1,0 +1,59 @@
+import { createAction, type Action } from '@reduxjs/toolkit';
+import type { LoadedData } from '../../services/storage/database';
+import { groupScansByDay } from '../../services/storage/scan-days';
+import type { RootState } from './rootReducer';
+
+type LoadResult = LoadedData & { isPinSet: boolean };
+
+export const completeLoad = createAction<LoadResult>('load/completeLoad');
+export const failLoad = createAction<{ isPinSet: boolean }>('load/failLoad');
+
+/** `state` holds records already if the load finished after its timeout. */
+function mergeLoadResult(
+  state: RootState,
+  { values, unreadableValueNames, records, isPinSet }: LoadResult,
+): RootState {
+  const hasRecords = Object.values(records).some(list => list.length > 0);
+  const areSettingsLost = values.settings === undefined && hasRecords;
+  return {
+    ...state,
+    // The venue's retention is unknown, and the default could be shorter.
+    settings: areSettingsLost
+      ? { ...state.settings, retentionDays: null }
+      : (values.settings ?? state.settings),
+    entitlement: values.entitlement ?? state.entitlement,
+    pin: { ...(values.pin ?? state.pin), isPinSet },
+    scans:
+      state.scans.length === 0
+        ? records.scanDays
+        : groupScansByDay(
+            [...state.scans, ...records.scanDays].flatMap(({ scans }) => scans),
+          ),
+    incidents: {
+      ...state.incidents,
+      records: [...records.incidents, ...state.incidents.records],
+    },
+    storageStatus: {
+      ...state.storageStatus,
+      hasMainLoadFailed: areSettingsLost || unreadableValueNames.length > 0,
+      unreadableDays: records.unreadableDays,
+    },
+  };
+}
+
+export default function loadReducer(
+  state: RootState,
+  action: Action,
+): RootState {
+  if (completeLoad.match(action)) {
+    return mergeLoadResult(state, action.payload);
+  }
+  if (failLoad.match(action)) {
+    return {
+      ...state,
+      pin: { ...state.pin, isPinSet: action.payload.isPinSet },
+      storageStatus: { ...state.storageStatus, hasMainLoadFailed: true },
+    };
+  }
+  return state;
+}

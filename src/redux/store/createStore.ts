@@ -1,0 +1,55 @@
+import { configureStore, type Action, type Store } from '@reduxjs/toolkit';
+import { persistReducer, persistStore, type Persistor } from 'redux-persist';
+import type { Devices } from '../../services/devices';
+import { createDocumentHasher } from '../../services/secrets/document-hasher';
+import rootReducer from '../reducers/rootReducer';
+import { createStorageEngine } from './storageEngine';
+import type { RootState, StoreDispatch, ThunkDependencies } from './storeTypes';
+
+interface PersistedStore {
+  store: Store<RootState> & { dispatch: StoreDispatch };
+  persistor: Persistor;
+}
+
+// Three frames at 60 Hz: a verdict is painted before its scan is written.
+const SAVE_DELAY_MS = 50;
+
+export function createStore(devices: Devices): PersistedStore {
+  const hasher = createDocumentHasher(devices.secrets);
+  const extraArgument: ThunkDependencies = {
+    devices,
+    hashDocumentNumber: hasher.hashDocumentNumber,
+  };
+  const reducer = persistReducer(
+    {
+      key: 'root',
+      storage: createStorageEngine(devices, hasher, (action: Action) =>
+        store.dispatch(action),
+      ),
+      whitelist: [
+        'settings',
+        'entitlement',
+        'pin',
+        'scans',
+        'incidents',
+        'storageStatus',
+      ],
+      serialize: false,
+      throttle: SAVE_DELAY_MS,
+      timeout: 0,
+    },
+    rootReducer,
+  );
+  const store: PersistedStore['store'] = configureStore({
+    reducer,
+    devTools: false,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        // Both checks traverse the whole history on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  return { store, persistor: persistStore(store) };
+}

@@ -1,0 +1,20 @@
+import type { Action, ThunkAction, ThunkDispatch } from '@reduxjs/toolkit';
+import type { Devices } from '../../services/devices';
+import type { DocumentHasher } from '../../services/secrets/document-hasher';
+import type { RootState } from '../reducers/rootReducer';
+
+export type { RootState };
+
+export interface ThunkDependencies {
+  devices: Devices;
+  hashDocumentNumber: DocumentHasher['hashDocumentNumber'];
+}
+
+export type StoreDispatch = ThunkDispatch<RootState, ThunkDependencies, Action>;
+
+export type Thunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkDependencies,
+  Action
+>;
