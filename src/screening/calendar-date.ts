@@ -18,6 +18,15 @@ export function getDaysInMonth(year: number, month: number): number {
   return month === 2 && isLeapYear(year) ? 29 : DAYS_IN_MONTH[month - 1];
 }
 
+/** For fields that are known to form a date. Input needs `createCalendarDate`. */
+export function joinCalendarDate(
+  year: number,
+  month: number,
+  day: number,
+): CalendarDate {
+  return `${year}-${padToTwoDigits(month)}-${padToTwoDigits(day)}`;
+}
+
 /** Returns null for a date that does not exist. `month` is 1 to 12. */
 export function createCalendarDate(
   year: number,
@@ -31,9 +40,7 @@ export function createCalendarDate(
     month <= 12 &&
     day >= 1 &&
     day <= getDaysInMonth(year, month);
-  return isValid
-    ? `${year}-${padToTwoDigits(month)}-${padToTwoDigits(day)}`
-    : null;
+  return isValid ? joinCalendarDate(year, month, day) : null;
 }
 
 export function splitCalendarDate(date: CalendarDate) {
@@ -48,4 +55,10 @@ export function splitCalendarDate(date: CalendarDate) {
 export function formatCalendarDate(date: CalendarDate): string {
   const { year, month, day } = splitCalendarDate(date);
   return `${MONTH_NAMES[month - 1]} ${day}, ${year}`;
+}
+
+/** Formats `2027-03-03` as `Mar 2027`. */
+export function formatCalendarMonth(date: CalendarDate): string {
+  const { year, month } = splitCalendarDate(date);
+  return `${MONTH_NAMES[month - 1]} ${year}`;
 }

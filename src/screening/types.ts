@@ -38,6 +38,8 @@ export interface DocumentFields {
 export interface DocumentReading extends DocumentFields {
   /** Flags raised while reading: parse errors, check digits and mismatches. */
   flags: Flag[];
+  /** True when the document encodes no day, so `expiry` is the month's last. */
+  isExpiryMonthOnly?: boolean;
 }
 
 export interface LicenseReading extends DocumentReading {
