@@ -8,4 +8,5 @@ export type {
 export type * from './date-time-picker';
 export type * from './navigation';
 export type * from './records';
+export type * from './scan-filter';
 export type * from './viewfinder';

@@ -44,6 +44,12 @@ const scannerSlice = createSlice({
       state.pendingLicense = action.payload;
       state.resultScanId = null;
     },
+    /** Takes a scan id, so that a late tap or timer cannot close a newer result. */
+    closeResult(state, action: PayloadAction<string>) {
+      if (state.resultScanId === action.payload) {
+        state.resultScanId = null;
+      }
+    },
     returnToAiming(state) {
       state.pendingLicense = null;
       state.resultScanId = null;
@@ -68,6 +74,7 @@ export const {
   setScanMode,
   toggleTorch,
   requestCardFront,
+  closeResult,
   returnToAiming,
 } = scannerSlice.actions;
 

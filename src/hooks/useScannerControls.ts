@@ -1,0 +1,26 @@
+import {
+  returnToAiming,
+  setDocType,
+  setScanMode,
+  toggleTorch,
+} from '../redux/reducers/scannerReducer';
+import {
+  selectDocType,
+  selectIsTorchOn,
+  selectScanMode,
+} from '../redux/selectors/scannerSelectors';
+import type { DocumentType, ScanMode } from '../types';
+import { useStoreDispatch, useStoreSelector } from './useStore';
+
+export function useScannerControls() {
+  const dispatch = useStoreDispatch();
+  return {
+    docType: useStoreSelector(selectDocType),
+    scanMode: useStoreSelector(selectScanMode),
+    isTorchOn: useStoreSelector(selectIsTorchOn),
+    setDocType: (docType: DocumentType) => dispatch(setDocType(docType)),
+    setScanMode: (scanMode: ScanMode) => dispatch(setScanMode(scanMode)),
+    toggleTorch: () => dispatch(toggleTorch()),
+    returnToAiming: () => dispatch(returnToAiming()),
+  };
+}

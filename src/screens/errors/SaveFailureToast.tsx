@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { Toast } from '../../components';
+import { useIsSaveFailureRecent } from '../../hooks/useStorageStatus';
+
+export default function SaveFailureToast() {
+  const { t } = useTranslation();
+  const isVisible = useIsSaveFailureRecent();
+  return isVisible ? (
+    <Toast message={t('common.storage.saveFailedToast')} />
+  ) : null;
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReaderStatus } from '../../hooks/useDocumentReader';
+import { createStyleHook, spacing } from '../../themes';
+import AimingFrame from './AimingFrame';
+import ReaderPrompt from './ReaderPrompt';
+
+interface CameraOverlayProps {
+  header: ReactNode;
+  footer: ReactNode;
+  /** Null while the camera is off. */
+  readerStatus: ReaderStatus | null;
+}
+
+/** Panels above and below the preview. Taps between them reach the camera. */
+export default function CameraOverlay({
+  header,
+  footer,
+  readerStatus,
+}: CameraOverlayProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.overlay}>
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.headerContent}
+        >
+          {header}
+        </ScrollView>
+      </View>
+      <View style={styles.preview}>
+        {readerStatus && <AimingFrame subject={readerStatus.subject} />}
+      </View>
+      <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+        <ScrollView alwaysBounceVertical={false}>
+          {readerStatus && (
+            <ReaderPrompt key={readerStatus.subject} status={readerStatus} />
+          )}
+          {footer}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+// With large system text the panels shrink and scroll, and the preview keeps its minimum.
+const useStyles = createStyleHook(palette => ({
+  overlay: { flex: 1, pointerEvents: 'box-none' },
+  header: { flexShrink: 1, backgroundColor: palette.overlay },
+  headerContent: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  preview: { flex: 1, minHeight: 110, pointerEvents: 'none' },
+  footer: { flexShrink: 1, backgroundColor: palette.overlay },
+}));
