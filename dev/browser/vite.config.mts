@@ -50,6 +50,7 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     rolldownOptions: {
       ...libraryOptions,
+      checks: { moduleLevelDirective: false, shimmedExport: false },
       input: [path.join(root, 'index.html'), path.join(root, 'app.html')],
     },
   },

@@ -37,7 +37,13 @@ function drawTextLines(context: Context, lines: string[]): void {
 
 export function drawLicenseBack(payload: string): ImageBitmap {
   const context = drawBlankDocument('DRIVER LICENSE', CARD_HEIGHT);
-  const options = { bcid: 'pdf417', text: payload, columns: 11, scale: 4 };
+  const options = {
+    bcid: 'pdf417',
+    text: payload,
+    columns: 11,
+    eclevel: 5,
+    scale: 4,
+  };
   const barcode = pdf417(document.createElement('canvas'), options);
   context.drawImage(
     barcode,
@@ -67,11 +73,8 @@ export function drawPassport(
 ): ImageBitmap {
   const context = drawBlankDocument('PASSPORT', PASSPORT_HEIGHT);
   drawTextLines(context, [
-    `Passport No. ${passport.documentNumber}`,
-    `Surname ${passport.lastName}`,
-    `Given names ${passport.firstName}`,
-    `Date of birth ${moment(passport.dob).format('DD MMM YYYY')}`,
-    `Date of expiry ${moment(passport.expiry).format('DD MMM YYYY')}`,
+    `${passport.lastName}, ${passport.firstName}`,
+    `Born ${moment(passport.dob).format('DD MMM YYYY')}`,
   ]);
 
   // The zone has a fixed pitch, so each character is centred in its own cell.

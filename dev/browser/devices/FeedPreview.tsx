@@ -1,41 +1,38 @@
-import { memo, type CSSProperties } from 'react';
+import { useEffect, useRef, type CSSProperties } from 'react';
 import type { CameraFeed } from '../simulator/simulator-state';
+
+const CANVAS_WIDTH_PX = 720;
+
+function drawStill(canvas: HTMLCanvasElement, image: ImageBitmap): void {
+  canvas.width = CANVAS_WIDTH_PX;
+  canvas.height = (CANVAS_WIDTH_PX * image.height) / image.width;
+  const context = canvas.getContext('2d')!;
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(image, 0, 0, canvas.width, canvas.height);
+}
 
 interface FeedPreviewProps {
   feed: CameraFeed;
 }
 
-// Memoized because each render runs the ref callback again.
-export default memo(function FeedPreview({ feed }: FeedPreviewProps) {
-  if (feed.kind === 'webcam') {
-    return (
-      <video
-        ref={video => {
-          if (video) {
-            video.srcObject = feed.stream;
-          }
-        }}
-        autoPlay
-        muted
-        playsInline
-        style={styles.webcam}
-      />
-    );
-  }
-  const { width, height } = feed.source;
-  return (
-    <canvas
-      ref={canvas => {
-        const context = canvas?.getContext('2d');
-        context?.clearRect(0, 0, width, height);
-        context?.drawImage(feed.source, 0, 0);
-      }}
-      width={width}
-      height={height}
-      style={styles.still}
-    />
+export default function FeedPreview({ feed }: FeedPreviewProps) {
+  const video = useRef<HTMLVideoElement>(null);
+  const canvas = useRef<HTMLCanvasElement>(null);
+
+  useEffect(() => {
+    if (feed.kind === 'webcam') {
+      video.current!.srcObject = feed.stream;
+    } else {
+      drawStill(canvas.current!, feed.source);
+    }
+  }, [feed]);
+
+  return feed.kind === 'webcam' ? (
+    <video ref={video} autoPlay muted playsInline style={styles.webcam} />
+  ) : (
+    <canvas ref={canvas} style={styles.still} />
   );
-});
+}
 
 const styles = {
   webcam: { width: '100%', height: '100%', objectFit: 'cover' },

@@ -9,13 +9,19 @@ const FRAME_SIZES_PX = [1200, 1100, 1300, 1600];
 let frameCount = 0;
 
 // Loads with the page, so that the first capture does not wait for it.
-const tesseractPromise = createWorker('eng', OEM.LSTM_ONLY, {
-  corePath,
-  workerPath,
-  workerBlobURL: false,
-  langPath: self.location.origin,
-  cacheMethod: 'none',
-});
+const tesseractPromise = createWorker(
+  'eng',
+  OEM.LSTM_ONLY,
+  {
+    corePath,
+    workerPath,
+    workerBlobURL: false,
+    langPath: self.location.origin,
+    cacheMethod: 'none',
+  },
+  // Skips the second pass for white-on-black text, which doubles the time.
+  'tessedit_do_invert 0',
+);
 
 export async function recognizeText(
   frame: ImageBitmap,

@@ -1,17 +1,16 @@
-import type { Verdict } from '../../../src/types';
+import type { CameraFailure, Verdict } from '../../../src/types';
+import type { BillingBehavior } from '../../fakes/fake-billing';
 
 export const SWITCHES_KEY = 'simulator/switches';
-
-export type CameraState = 'granted' | 'denied' | 'no-camera' | 'camera-error';
 
 /** The part of the state that survives a page reload. */
 export interface Switches {
   screenSize: '390x844' | '320x568';
   clockOffsetMs: number;
-  cameraState: CameraState;
+  cameraState: 'granted' | 'denied' | CameraFailure;
   isAirplaneMode: boolean;
   isDiskFull: boolean;
-  storeBehavior: 'normal' | 'timeout' | 'offline' | 'refusal';
+  storeBehavior: BillingBehavior;
 }
 
 /** What is in front of the camera. `id` names the control that selected it. */
