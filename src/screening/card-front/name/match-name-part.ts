@@ -1,0 +1,112 @@
+import { distance } from 'fastest-levenshtein';
+import type { EncodedNamePart } from './encoded-name';
+import type { Token } from './tokenize-line';
+
+/**
+ * `strong` is close enough to identify the words as the name. `weak` is a
+ * match only once position or labels have identified them.
+ */
+export type PartMatch = 'strong' | 'weak' | 'none';
+
+const MAX_EDIT_DISTANCE = 2;
+/** A strong match allows one edit for each this many letters. */
+const LETTERS_PER_EDIT = 4;
+/** A word this short may be an initial, a misread label or noise. */
+const MAX_STRAY_LENGTH = 2;
+
+export function joinLetters(words: Token[]): string {
+  return words.reduce((letters, word) => letters + word.letters, '');
+}
+
+export function isStrayWord({ kind, letters }: Token): boolean {
+  return kind === 'suffix' || letters.length <= MAX_STRAY_LENGTH;
+}
+
+/** Removes stray words from both ends of `words`, unless all are stray. */
+export function trimStrayWords(words: Token[]): Token[] {
+  const isKept = words.map(word => !isStrayWord(word));
+  return isKept.includes(true)
+    ? words.slice(isKept.indexOf(true), isKept.lastIndexOf(true) + 1)
+    : words;
+}
+
+function isWithinDistance(
+  printed: string,
+  { letters, isTruncated }: EncodedNamePart,
+  maxDistance: number,
+): boolean {
+  const compared = isTruncated ? printed.slice(0, letters.length) : printed;
+  return (
+    Math.abs(compared.length - letters.length) <= maxDistance &&
+    distance(compared, letters) <= maxDistance
+  );
+}
+
+/** Returns the ranges of `words` that spell `encoded` almost exactly. */
+export function findCloseRanges(words: Token[], encoded: EncodedNamePart) {
+  const maxDistance = Math.min(
+    MAX_EDIT_DISTANCE,
+    Math.floor(encoded.letters.length / LETTERS_PER_EDIT),
+  );
+  const ranges: { start: number; end: number }[] = [];
+  for (let start = 0; start < words.length; start += 1) {
+    let printed = '';
+    for (let end = start + 1; end <= words.length; end += 1) {
+      printed += words[end - 1].letters;
+      if (isWithinDistance(printed, encoded, maxDistance)) {
+        ranges.push({ start, end });
+      }
+    }
+  }
+  return ranges;
+}
+
+/** The printed last name may have more words than `encoded`. */
+export function matchLastName(
+  words: Token[],
+  encoded: EncodedNamePart,
+): PartMatch {
+  if (encoded.letters === '') {
+    return 'weak';
+  }
+  const ranges = findCloseRanges(words, encoded);
+  const isWholeField = ranges.some(
+    ({ start, end }) =>
+      words.slice(0, start).every(isStrayWord) &&
+      words.slice(end).every(isStrayWord),
+  );
+  if (isWholeField) {
+    return 'strong';
+  }
+  const isMatch =
+    ranges.length > 0 ||
+    [words, trimStrayWords(words)].some(variant =>
+      isWithinDistance(joinLetters(variant), encoded, MAX_EDIT_DISTANCE),
+    );
+  return isMatch ? 'weak' : 'none';
+}
+
+/** The first name must start `words`. Middle names may follow it. */
+export function matchFirstName(
+  words: Token[],
+  encoded: EncodedNamePart,
+): PartMatch {
+  if (encoded.letters === '') {
+    return 'weak';
+  }
+  const startsField = findCloseRanges(words, encoded).some(({ start }) =>
+    words.slice(0, start).every(isStrayWord),
+  );
+  if (startsField) {
+    return 'strong';
+  }
+  const trimmed = trimStrayWords(words);
+  const isMatch = trimmed.some((_word, index) =>
+    isWithinDistance(
+      joinLetters(trimmed.slice(0, index + 1)),
+      encoded,
+      MAX_EDIT_DISTANCE,
+    ),
+  );
+  return isMatch ? 'weak' : 'none';
+}
