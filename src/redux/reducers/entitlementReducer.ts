@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Entitlement } from '../../types';
 
 const initialState: Entitlement = {
@@ -11,7 +11,12 @@ const initialState: Entitlement = {
 const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState,
-  reducers: {},
+  reducers: {
+    setEntitlement: (_state, action: PayloadAction<Entitlement>) =>
+      action.payload,
+  },
 });
+
+export const { setEntitlement } = entitlementSlice.actions;
 
 export default entitlementSlice.reducer;

@@ -1,4 +1,8 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  getLockoutEnd,
+  MAX_PIN_ATTEMPTS,
+} from '../../services/pin/pin-lockout';
 import type { IsoDateTime } from '../../types';
 
 export interface PinState {
@@ -13,6 +17,34 @@ const initialState: PinState = {
   lockedUntil: null,
 };
 
-const pinSlice = createSlice({ name: 'pin', initialState, reducers: {} });
+const pinSlice = createSlice({
+  name: 'pin',
+  initialState,
+  reducers: {
+    enablePin: () => ({ ...initialState, isPinSet: true }),
+    disablePin: () => initialState,
+    recordFailedPinAttempt(state, action: PayloadAction<{ nowMs: number }>) {
+      const attemptCount = state.failedAttemptCount + 1;
+      if (attemptCount < MAX_PIN_ATTEMPTS) {
+        state.failedAttemptCount = attemptCount;
+        state.lockedUntil = null;
+      } else {
+        state.failedAttemptCount = 0;
+        state.lockedUntil = getLockoutEnd(action.payload.nowMs);
+      }
+    },
+    resetPinAttempts(state) {
+      state.failedAttemptCount = 0;
+      state.lockedUntil = null;
+    },
+  },
+});
+
+export const {
+  enablePin,
+  disablePin,
+  recordFailedPinAttempt,
+  resetPinAttempts,
+} = pinSlice.actions;
 
 export default pinSlice.reducer;

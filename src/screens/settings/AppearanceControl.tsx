@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '../../components';
+import { useSettings } from '../../hooks/useSettings';
+import { useSettingsActions } from '../../hooks/useSettingsActions';
+import type { Appearance } from '../../types';
+
+const APPEARANCES: Appearance[] = ['dark', 'light'];
+
+/** Applies immediately; it is not a field of the settings form. */
+export default function AppearanceControl() {
+  const { t } = useTranslation();
+  const { appearance } = useSettings();
+  const { setAppearance } = useSettingsActions();
+  return (
+    <SegmentedControl
+      label={t('settings.appearanceTitle')}
+      options={APPEARANCES}
+      getOptionLabel={option => t(`settings.appearance.${option}`)}
+      value={appearance}
+      onChange={setAppearance}
+    />
+  );
+}

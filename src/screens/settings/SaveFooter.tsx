@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ActionFooter, PillButton } from '../../components';
+import {
+  useSettingsActions,
+  type RecordCounts,
+} from '../../hooks/useSettingsActions';
+import GuardedDeleteDialog from '../pin/GuardedDeleteDialog';
+import { formatRecordCounts } from './format-record-counts';
+import {
+  toSettingsFormValues,
+  toVenueSettings,
+  type SettingsFormValues,
+} from './settings-form';
+
+/** Saves the settings form, after a confirmation if that would delete records. */
+export default function SaveFooter() {
+  const { t } = useTranslation();
+  const { formState, getValues, handleSubmit, reset } =
+    useFormContext<SettingsFormValues>();
+  const { previewRetentionChange, saveVenueSettings } = useSettingsActions();
+  const [expiringCounts, setExpiringCounts] = useState<RecordCounts | null>(
+    null,
+  );
+  const [hasSaved, setHasSaved] = useState(false);
+
+  function saveForm() {
+    const settings = toVenueSettings(getValues());
+    saveVenueSettings(settings);
+    reset(toSettingsFormValues(settings));
+    setExpiringCounts(null);
+    setHasSaved(true);
+  }
+
+  function requestSave(values: SettingsFormValues) {
+    Keyboard.dismiss();
+    const counts = previewRetentionChange(
+      toVenueSettings(values).retentionDays,
+    );
+    if (counts === null) {
+      saveForm();
+    } else {
+      setExpiringCounts(counts);
+    }
+  }
+
+  return (
+    <ActionFooter>
+      <PillButton
+        label={
+          hasSaved && !formState.isDirty
+            ? t('settings.saved')
+            : t('common.save')
+        }
+        isDisabled={!formState.isDirty}
+        onPress={handleSubmit(requestSave)}
+      />
+      {expiringCounts !== null && (
+        <GuardedDeleteDialog
+          title={t('settings.shorterRetention.title')}
+          message={t('settings.shorterRetention.message', {
+            records: formatRecordCounts(t, expiringCounts),
+          })}
+          confirmLabel={t('settings.shorterRetention.confirm')}
+          onConfirm={saveForm}
+          onCancel={() => setExpiringCounts(null)}
+        />
+      )}
+    </ActionFooter>
+  );
+}

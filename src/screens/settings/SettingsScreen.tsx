@@ -1,0 +1,57 @@
+import {
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog, ScreenFrame, TitleBar } from '../../components';
+import { useSettings } from '../../hooks/useSettings';
+import { useSettingsLock } from '../../hooks/useSettingsLock';
+import type { ScreenProps } from '../../types';
+import LockedSettings from './LockedSettings';
+import { toSettingsFormValues } from './settings-form';
+import UnlockedSettings from './UnlockedSettings';
+
+export default function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const { isLocked, unlockSettings } = useSettingsLock();
+  // The form lives above the lock, so unsaved edits survive a relock.
+  const form = useForm({ defaultValues: toSettingsFormValues(settings) });
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  usePreventRemove(form.formState.isDirty, ({ data }) =>
+    setBlockedAction(data.action),
+  );
+
+  return (
+    <ScreenFrame>
+      <TitleBar
+        title={t('common.screens.settings')}
+        onBack={navigation.goBack}
+      />
+      <FormProvider {...form}>
+        {isLocked ? (
+          <LockedSettings onUnlock={unlockSettings} />
+        ) : (
+          <UnlockedSettings />
+        )}
+      </FormProvider>
+      {blockedAction !== null && (
+        <ConfirmDialog
+          icon="review"
+          title={t('settings.discard.title')}
+          message={t('settings.discard.message')}
+          confirmLabel={t('settings.discard.confirm')}
+          cancelLabel={t('settings.discard.cancel')}
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onCancel={() => setBlockedAction(null)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
