@@ -1,4 +1,36 @@
-import type { DocumentType, ScanMode } from '../types';
+import type {
+  DocumentType,
+  FlagCode,
+  IncidentCategory,
+  ScanFilter,
+  ScanMode,
+  Verdict,
+} from '../types';
 
 export const DOCUMENT_TYPES: DocumentType[] = ['dl', 'passport'];
 export const SCAN_MODES: ScanMode[] = ['quick', 'deep'];
+export const VERDICTS: Verdict[] = ['pass', 'fail', 'review'];
+
+export const DECISION_FILTERS: NonNullable<ScanFilter['decision']>[] = [
+  'admitted',
+  'denied',
+  'none',
+];
+
+export const FLAG_CODES: FlagCode[] = [
+  'UNDERAGE',
+  'EXPIRED',
+  'NAME_MISMATCH',
+  'DOB_MISMATCH',
+  'CHECKSUM_FAIL',
+  'PARSE_ERROR',
+];
+
+export const INCIDENT_CATEGORIES: IncidentCategory[] = [
+  'fake_id',
+  'ejection',
+  'altercation',
+  'intoxication',
+  'refused_entry',
+  'other',
+];
