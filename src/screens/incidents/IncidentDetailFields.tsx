@@ -6,6 +6,7 @@ import { useDevices } from '../../hooks/useDevices';
 import type { IncidentFields } from '../../hooks/useIncidentFields';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useToday } from '../../hooks/useToday';
+import type { IncidentCategory } from '../../types';
 
 interface IncidentDetailFieldsProps {
   fields: IncidentFields;
