@@ -1,3 +1,6 @@
 module.exports = {
-  assets: ['./assets/fonts'],
+  dependencies: {
+    // iOS reads barcodes with AVFoundation, so ML Kit's scanner is not linked.
+    'react-native-vision-camera-barcode-scanner': { platforms: { ios: null } },
+  },
 };

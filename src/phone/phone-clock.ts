@@ -1,0 +1,9 @@
+import { uses24HourClock } from 'react-native-localize';
+import type { Clock } from '../services/clock/clock-port';
+
+export function createPhoneClock(): Clock {
+  return {
+    getTime: () => Date.now(),
+    is24HourFormat: uses24HourClock,
+  };
+}
