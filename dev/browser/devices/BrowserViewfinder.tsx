@@ -3,7 +3,7 @@ import type { ViewfinderProps } from '../../../src/types';
 import { getSimulator, useSimulatorState } from '../simulator/simulator-access';
 import FeedPreview from './FeedPreview';
 
-const FRAME_INTERVAL_MS = 150;
+const FRAME_INTERVAL_MS = 200;
 
 export default function BrowserViewfinder({
   isActive,
@@ -38,11 +38,15 @@ export default function BrowserViewfinder({
 
     // Reads the feed and not the preview, so the layout cannot affect the result.
     const readNextFrame = async () => {
+      const nextFrameTimeMs = performance.now() + FRAME_INTERVAL_MS;
       const text = await getSimulator().readFrame(targetKind, feed.source);
       if (isCancelled) {
         return;
       }
-      timeoutId = window.setTimeout(readNextFrame, FRAME_INTERVAL_MS);
+      timeoutId = window.setTimeout(
+        readNextFrame,
+        nextFrameTimeMs - performance.now(),
+      );
       if (text === null) {
         return;
       }

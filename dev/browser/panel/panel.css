@@ -26,23 +26,17 @@ body {
 }
 
 .phone {
-  --height: 844px;
-  --available-height: calc(100vh - 48px);
   position: relative;
   width: 390px;
-  height: var(--height);
-  /* Scales down to fit a short window. The app's dimensions do not change. */
-  scale: min(1, var(--available-height) / var(--height));
-  transform-origin: top;
-  margin-bottom: min(0px, var(--available-height) - var(--height));
+  height: 844px;
   overflow: hidden;
   border-radius: 12px;
   box-shadow: 0 0 0 4px var(--border);
 }
 
 .phone[data-size='320x568'] {
-  --height: 568px;
   width: 320px;
+  height: 568px;
 }
 
 iframe {
@@ -62,6 +56,8 @@ iframe {
 }
 
 .panel {
+  position: sticky;
+  top: 24px;
   box-sizing: border-box;
   width: 420px;
 }
@@ -168,8 +164,6 @@ dd {
   .phone[data-size] {
     width: 100%;
     height: 100dvh;
-    scale: none;
-    margin: 0;
     border-radius: 0;
     box-shadow: none;
   }

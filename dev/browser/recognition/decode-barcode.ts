@@ -6,6 +6,9 @@ import { drawFrame } from './draw-frame';
 const RETRY_ANGLES_DEGREES = [0, 4, -4, 8, -8, 12, -12, 16, -16];
 const MAX_FRAME_SIZE_PX = 2560;
 
+// Tried first, so that a tilted card held in view is read at the full frame rate.
+let lastDecodedAngleDegrees = 0;
+
 prepareZXingModule({
   overrides: { locateFile: () => wasmUrl },
   fireImmediately: true,
@@ -18,7 +21,8 @@ export async function decodeBarcode(
     Math.max(frame.width, frame.height),
     MAX_FRAME_SIZE_PX,
   );
-  for (const angleDegrees of RETRY_ANGLES_DEGREES) {
+  const angles = new Set([lastDecodedAngleDegrees, ...RETRY_ANGLES_DEGREES]);
+  for (const angleDegrees of angles) {
     const context = drawFrame(frame, sizePx, angleDegrees);
     const { width, height } = context.canvas;
     const [barcode] = await readBarcodes(
@@ -27,6 +31,7 @@ export async function decodeBarcode(
       { formats: ['PDF417'], textMode: 'Plain', maxNumberOfSymbols: 1 },
     );
     if (barcode) {
+      lastDecodedAngleDegrees = angleDegrees;
       return barcode.text;
     }
   }

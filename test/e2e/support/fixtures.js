@@ -11,7 +11,8 @@
  * running. It fails on any page error, any console error and any request to an
  * origin other than the test server's.
  *
- * `app` is a FrameLocator for the app. It stays valid across a relaunch.
+ * `app` is a FrameLocator for the app. It stays valid across a relaunch. Press
+ * controls by role: their text takes no pointer events.
  * `phone` operates everything around the app. Every method is async.
  *
  * Camera. A document is drawn, read from its pixels, and stays in view until it
