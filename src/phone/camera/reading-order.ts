@@ -15,8 +15,6 @@ interface UprightLine {
 }
 
 const CORNER_COUNT = 4;
-// The maximum distance between two centers in a row, in heights of the smaller line.
-const ROW_TOLERANCE = 0.6;
 
 /** The mean direction of the top edges, weighted by length, in radians. */
 function getTiltAngle(lines: RecognizedLine[]): number {
@@ -49,9 +47,10 @@ function removeTilt(line: RecognizedLine, tiltAngle: number): UprightLine {
   };
 }
 
+/** True if the center of the shorter line is within the height of the taller. */
 function areInSameRow(first: UprightLine, second: UprightLine): boolean {
-  const tolerance = Math.min(first.height, second.height) * ROW_TOLERANCE;
-  return Math.abs(first.centerY - second.centerY) <= tolerance;
+  const maxDistance = Math.max(first.height, second.height) / 2;
+  return Math.abs(first.centerY - second.centerY) <= maxDistance;
 }
 
 function groupIntoRows(lines: UprightLine[]): UprightLine[][] {

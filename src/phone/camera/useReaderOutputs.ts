@@ -8,17 +8,20 @@ import {
 } from 'react-native-vision-camera';
 import type { ViewfinderProps } from '../../types';
 import { createFrameHandler } from './frame-handler';
-import { useBarcodeReader } from './useBarcodeReader';
+import { usePdf417Reader } from './usePdf417Reader';
 import { useLatestCallback } from './useLatestCallback';
 import { useTextReader } from './useTextReader';
 
-// A license barcode is up to about 400 modules wide and needs 2 pixels a module
-// across the frame's short side, which 1080p does not leave. The text recognizer
-// accepts only RGB on Android.
-const FRAME_FORMAT: UseFrameOutputProps =
-  Platform.OS === 'android'
+/**
+ * A dense license barcode has about 400 modules a row and needs 2 pixels for
+ * each, which 1080p does not provide inside a portrait aiming frame. The text
+ * recognizer accepts only RGB on Android.
+ */
+function getFrameFormat(): UseFrameOutputProps {
+  return Platform.OS === 'android'
     ? { pixelFormat: 'rgb', targetResolution: CommonResolutions.QHD_16_9 }
     : { pixelFormat: 'yuv', targetResolution: CommonResolutions.QHD_4_3 };
+}
 
 /**
  * Returns the same outputs for every `target`, since other outputs would
@@ -42,7 +45,7 @@ export function useReaderOutputs({
     }
   });
 
-  const barcodeReader = useBarcodeReader(deliverBarcode);
+  const barcodeReader = usePdf417Reader(deliverBarcode);
   const readText = useTextReader(captureId, onText);
   const readFrame = isReadingBarcode ? barcodeReader.readFrame : readText;
 
@@ -54,7 +57,7 @@ export function useReaderOutputs({
   );
 
   const frameOutput = useFrameOutput({
-    ...FRAME_FORMAT,
+    ...getFrameFormat(),
     onFrame,
     // Frames are dropped by design while a reader is busy. The default logs each.
     onFrameDropped: () => {},

@@ -23,7 +23,7 @@ function getPayload({ rawValue, rawBytes }: Barcode): string | undefined {
  * Runs ML Kit on the shared frame output. The scanner's own output would be a
  * second analysis stream, which not every Android camera supports.
  */
-export function useBarcodeReader(
+export function usePdf417Reader(
   onPayload: (payload: string) => void,
 ): BarcodeReader {
   const scanner = useBarcodeScanner({ barcodeFormats: BARCODE_FORMATS });

@@ -11,7 +11,7 @@ import type { BarcodeReader } from './reader-types';
 const OBJECT_TYPES: ScannedObjectType[] = ['pdf-417'];
 
 /** Uses AVFoundation's reader, so that Quick Scan does not run ML Kit. */
-export function useBarcodeReader(
+export function usePdf417Reader(
   onPayload: (payload: string) => void,
 ): BarcodeReader {
   const onObjectsScanned = useCallback(
