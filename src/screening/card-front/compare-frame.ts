@@ -12,7 +12,7 @@ const MAX_LINE_LENGTH = 160;
 
 /** A card front has a birth date, an issue date and an expiry date. */
 const FRONT_DATE_COUNT = 3;
-const SEX_FIELD = /SEXE?\W*[MFX]\b/i;
+const SEX_OR_EXPIRY_FIELD = /SEXE?\W*[MFX]\b|EXP[A-Z]*\W*\d\d/i;
 
 interface FrameComparison {
   name: FieldComparison;
@@ -37,7 +37,7 @@ function hasFrontOnlyField(
   return (
     dates.some(({ date }) => date === license.expiry) ||
     new Set(dates.map(({ date }) => date)).size >= FRONT_DATE_COUNT ||
-    lines.some(line => SEX_FIELD.test(line))
+    lines.some(line => SEX_OR_EXPIRY_FIELD.test(line))
   );
 }
 

@@ -12,19 +12,30 @@ function canBeBirthDateFor(date: CalendarDate, laterDate: CalendarDate) {
   return yearCount >= MIN_YEARS_FROM_BIRTH;
 }
 
+/** True when at most one of year, month and day differs. */
+function isSimilarDate(left: CalendarDate, right: CalendarDate): boolean {
+  const rightParts = right.split('-');
+  return (
+    left.split('-').filter((part, index) => part !== rightParts[index])
+      .length <= 1
+  );
+}
+
 /**
- * Returns each print of the birth date: the dates labelled as such, or else
- * the unlabelled dates that are too early to be anything else.
+ * Returns the earliest date with a birth label, or else with no label, and the
+ * dates that look like a copy of it, altered or not.
  */
-function selectBirthDates(dates: PrintedDate[]): PrintedDate[] {
-  const labelled = dates.filter(({ label }) => label === 'birth');
-  if (labelled.length > 0) {
-    return labelled;
-  }
-  const unlabelled = dates.filter(({ label }) => label === null);
-  return unlabelled.filter(
-    ({ date }) =>
-      !unlabelled.some(other => canBeBirthDateFor(other.date, date)),
+function selectBirthDates(dates: PrintedDate[]): CalendarDate[] {
+  const selectByLabel = (selected: PrintedDate['label']) =>
+    dates
+      .filter(({ label }) => label === selected)
+      .map(({ date }) => date)
+      .sort();
+  const labelled = selectByLabel('birth');
+  const candidates = labelled.length > 0 ? labelled : selectByLabel(null);
+  const [earliest] = candidates;
+  return candidates.filter(
+    date => isSimilarDate(earliest, date) && !canBeBirthDateFor(earliest, date),
   );
 }
 
@@ -34,29 +45,34 @@ export function compareBirthDate(
   dob: CalendarDate,
   expiry: CalendarDate | null,
 ): FieldComparison {
-  const cardDates = new Set(dates.map(({ date }) => date).concat(expiry ?? []));
+  const cardDates = [
+    ...new Set(dates.map(({ date }) => date).concat(expiry ?? [])),
+  ];
 
   // Keeps an issue date from standing in for an illegible birth date.
   function isPlausible({ date, label }: PrintedDate): boolean {
+    if (date === dob || (label === 'birth' && expiry === null)) {
+      return true;
+    }
     const canBeIssueDate = label !== 'birth' && canBeBirthDateFor(dob, date);
-    const laterDates = [...cardDates].filter(other =>
+    const laterDates = cardDates.filter(other =>
       canBeBirthDateFor(date, other),
     );
-    return date === dob || laterDates.length >= (canBeIssueDate ? 2 : 1);
+    return laterDates.length >= (canBeIssueDate ? 2 : 1);
   }
 
   const birthDates = selectBirthDates(dates.filter(isPlausible));
   if (birthDates.length === 0) {
     return { status: 'unread' };
   }
-  const mismatch = birthDates.find(({ date }) => date !== dob);
+  const mismatch = birthDates.find(date => date !== dob);
   if (!mismatch) {
     return { status: 'match' };
   }
-  const printedDate = formatCalendarDate(mismatch.date);
+  const printedDate = formatCalendarDate(mismatch);
   return {
     status: 'mismatch',
-    printedValue: mismatch.date,
+    printedValue: mismatch,
     flag: {
       code: 'DOB_MISMATCH',
       detail: `Card says ${printedDate}, barcode says ${formatCalendarDate(dob)}`,

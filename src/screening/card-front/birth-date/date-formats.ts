@@ -90,13 +90,15 @@ function repairDigits(line: string): string {
 
 /** Finds the text shaped like a date in the upper-case `line`, left to right. */
 export function matchDates(line: string): DateMatch[] {
-  if (!/\d.*\d.*\d.*\d/.test(line)) {
+  if (!/\d\d/.test(line)) {
     return [];
   }
   const repairedLine = repairDigits(line);
   const matches: DateMatch[] = [];
   for (const { order, pattern, hasSeparators } of FORMATS) {
-    for (const match of repairedLine.matchAll(pattern)) {
+    // matchAll would recompile `pattern` on Hermes.
+    let match: RegExpExecArray | null;
+    while ((match = pattern.exec(repairedLine)) !== null) {
       const start = match.index;
       const end = start + match[0].length;
       if (matches.every(other => end <= other.start || start >= other.end)) {

@@ -13,6 +13,8 @@ export interface PrintedDate {
   label: DateLabel | null;
 }
 
+/** Bounds the work per frame. */
+const MAX_DATE_COUNT = 12;
 /** Stands in for the year of a date that the barcode lacks. */
 const DEFAULT_YEAR = 2000;
 
@@ -37,7 +39,7 @@ function inferConvention(
   return { isDayFirst: yieldsExpiry(true) && !yieldsExpiry(false), maxYear };
 }
 
-/** Returns every date in `lines`, with its label. */
+/** Returns the dates in `lines`, with their labels. */
 export function findPrintedDates(
   lines: string[],
   license: LicenseReading,
@@ -50,11 +52,19 @@ export function findPrintedDates(
     dateLines.flatMap(line => line.matches),
     license,
   );
-  return dateLines.flatMap((line, lineIndex) =>
-    line.matches.flatMap((match, matchIndex) => {
-      const date = parseDateMatch(match, convention);
+  const dates: PrintedDate[] = [];
+  dateLines.forEach((line, lineIndex) => {
+    line.matches.forEach((match, matchIndex) => {
+      const date =
+        dates.length < MAX_DATE_COUNT && parseDateMatch(match, convention);
+      if (!date) {
+        return;
+      }
       const label = findDateLabel(dateLines, lineIndex, matchIndex);
-      return date && (match.hasSeparators || label) ? [{ date, label }] : [];
-    }),
-  );
+      if (match.hasSeparators || label) {
+        dates.push({ date, label });
+      }
+    });
+  });
+  return dates;
 }

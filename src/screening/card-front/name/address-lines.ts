@@ -1,12 +1,10 @@
-export type AddressLineKind = 'street' | 'city';
-
 const STREET_PATTERNS = [
   // A house number that is too long to be a field number, then a word.
-  /(?:^|[^\w/.-])\d{3,5} (?:[NSEW]\.? )?[A-Z]{3}/i,
-  // A street type that is not also a name.
-  /[A-Z]{2} (?:AVE|AVENUE|BLVD|CIR|CRES|CT|DR|DRIVE|HWY|LN|PKWY|PL|RD|ROAD|ST)\b(?! ?\.? ?[A-Z]{4})/i,
+  /(?:^|[^\w/.-])(?<!\d{3} )\d{3,5} (?:[NSEW]\.? )?(?!E[VY]ES|HAIR|LBS|SEX|WGT)[A-Z]{3}/i,
+  // A street type that is not also a name, and not the start of one (ST CYR).
+  /[A-Z]{2} (?:AVE|AVENUE|BLVD|CIR|CRES|CT|DR|DRIVE|HWY|LN|PKWY|PL|RD|ROAD|ST)\b(?!\.? ?[A-Z]{3})/i,
   // A street type that is also a name, after a number that is not field 1 or 2.
-  /(?:\d\d|[3-9]),? .*\b(?:COURT|LANE|PLACE|RUE|STREET|WAY)\b/i,
+  /(?:^| )(?:\d{2,5}|[3-9])(?:TH|,)? .{0,24}\b(?:CIRCLE|COURT|LANE|PLACE|RUE|STREET|TERRACE|TRAIL|WAY)\b/i,
   /\b(?:APT|BOX|UNIT)\W*\d/i,
 ];
 
@@ -14,17 +12,42 @@ const STREET_PATTERNS = [
 const CITY_PATTERN =
   /[A-Z]{2}(?:[,.] ?| )\w{2,3},? \d{5}(?:-\d{4})?\b|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/i;
 
-/** Returns, for each of `lines`, the part of the address that it holds. */
-export function classifyAddressLines(
-  lines: string[],
-): (AddressLineKind | null)[] {
-  const isCityLine = lines.map(line => CITY_PATTERN.test(line));
-  return lines.map((line, lineIndex) => {
-    if (isCityLine[lineIndex]) {
-      return 'city';
-    }
-    return STREET_PATTERNS.some(pattern => pattern.test(line))
-      ? 'street'
-      : null;
-  });
+/** Allows for a second street line and another column. */
+const MAX_LINES_TO_CITY = 3;
+
+/** Line indexes of the address. */
+export interface AddressLines {
+  /** The top line, or -1 when no address is recognized. */
+  startIndex: number;
+  recognizedIndexes: number[];
+  /** The lines where a misread street or city would be. */
+  suspectedIndexes: number[];
+}
+
+function findLineIndexes(lines: string[], patterns: RegExp[]): number[] {
+  return lines.flatMap((line, index) =>
+    patterns.some(pattern => pattern.test(line)) ? [index] : [],
+  );
+}
+
+export function findAddressLines(lines: string[]): AddressLines {
+  const streetIndexes = findLineIndexes(lines, STREET_PATTERNS);
+  const cityIndexes = findLineIndexes(lines, [CITY_PATTERN]);
+  const recognizedIndexes = [...streetIndexes, ...cityIndexes];
+  if (cityIndexes.length === 0) {
+    return {
+      startIndex: streetIndexes[0] ?? -1,
+      recognizedIndexes,
+      suspectedIndexes: streetIndexes.map(index => index + 1),
+    };
+  }
+  const [cityIndex] = cityIndexes;
+  const streetIndex = streetIndexes.find(
+    index => index <= cityIndex && cityIndex - index <= MAX_LINES_TO_CITY,
+  );
+  return {
+    startIndex: streetIndex ?? cityIndex,
+    recognizedIndexes,
+    suspectedIndexes: streetIndex === cityIndex ? [] : [cityIndex - 1],
+  };
 }

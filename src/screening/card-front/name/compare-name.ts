@@ -1,88 +1,75 @@
 import type { FieldComparison } from '../field-comparison';
 import type { EncodedName } from './encoded-name';
-import {
-  joinLetters,
-  matchFirstName,
-  matchLastName,
-  trimStrayWords,
-  type PartMatch,
-} from './match-name-part';
+import { joinLetters, trimStrayWords } from './match-name-part';
 import { listNameCandidates, type NameCandidate } from './name-candidates';
 import { findNameFields } from './name-fields';
 
 /** The evidence that a candidate is the printed name. */
 const SCORES = {
-  layout: { comma: 3, 'two-fields': 3, 'one-field': 2, scattered: 0 },
+  layout: { delimited: 3, undelimited: 1, scattered: 0 },
   perStrongMatch: 3,
   perLabel: 3,
   aboveAddress: 2,
   ambiguous: -4,
 };
-/** Excludes a match that has only ambiguous text, or only its layout. */
+/** A match needs more than its layout, or than one strong part. */
 const MIN_MATCH_SCORE = 5;
-/** A mismatch's lead over a strong match. `aboveAddress` alone is too little. */
-const MIN_MISMATCH_LEAD = 3;
+/** A mismatch's lead over a candidate that spells the barcode's name. */
+const MIN_MISMATCH_LEAD = SCORES.aboveAddress + 1;
 
-interface ScoredCandidate {
-  candidate: NameCandidate;
-  firstMatch: PartMatch;
-  lastMatch: PartMatch;
-  score: number;
+function countStrongMatches({ first, last }: NameCandidate): number {
+  return Number(first.match === 'strong') + Number(last.match === 'strong');
 }
 
-function scoreCandidate(
-  candidate: NameCandidate,
-  encoded: EncodedName,
-): ScoredCandidate {
-  const firstMatch = matchFirstName(candidate.firstWords, encoded.first);
-  const lastMatch = matchLastName(candidate.lastWords, encoded.last);
-  const score =
+function scoreCandidate(candidate: NameCandidate): number {
+  return (
     SCORES.layout[candidate.layout] +
-    (firstMatch === 'strong' ? SCORES.perStrongMatch : 0) +
-    (lastMatch === 'strong' ? SCORES.perStrongMatch : 0) +
+    countStrongMatches(candidate) * SCORES.perStrongMatch +
     candidate.labelCount * SCORES.perLabel +
     (candidate.isAboveAddress ? SCORES.aboveAddress : 0) +
-    (candidate.isAmbiguous ? SCORES.ambiguous : 0);
-  return { candidate, firstMatch, lastMatch, score };
+    (candidate.isAmbiguous ? SCORES.ambiguous : 0)
+  );
 }
 
-function isMatch({ firstMatch, lastMatch }: ScoredCandidate): boolean {
-  return firstMatch !== 'none' && lastMatch !== 'none';
+function getTopScore(candidates: NameCandidate[]): number {
+  return Math.max(0, ...candidates.map(scoreCandidate));
 }
 
-function isStrongMatch({ firstMatch, lastMatch }: ScoredCandidate): boolean {
-  return firstMatch === 'strong' && lastMatch === 'strong';
+function isMatch({ first, last }: NameCandidate): boolean {
+  return first.match !== 'none' && last.match !== 'none';
 }
 
-/** True when the candidate is identified as the name well enough to flag. */
-function isIdentified(
-  { candidate, firstMatch, lastMatch }: ScoredCandidate,
-  isFront: boolean,
-): boolean {
-  if (candidate.isAmbiguous || candidate.layout === 'scattered') {
+function isCloseMatch({ first, last, isAmbiguous }: NameCandidate): boolean {
+  return (
+    first.match === 'strong' &&
+    (last.match === 'strong' || (last.match === 'partial' && !isAmbiguous))
+  );
+}
+
+/** True when `candidate` is identified as the name well enough to flag. */
+function isIdentified(candidate: NameCandidate, isFront: boolean): boolean {
+  const { isAmbiguous, layout, labelCount, isAboveAddress } = candidate;
+  if (isAmbiguous || layout === 'scattered') {
     return false;
   }
   return (
-    firstMatch === 'strong' ||
-    lastMatch === 'strong' ||
-    candidate.labelCount === 2 ||
-    (isFront && (candidate.labelCount > 0 || candidate.isAboveAddress))
+    countStrongMatches(candidate) > 0 ||
+    (isFront && (labelCount > 0 || isAboveAddress))
   );
 }
 
 function describeMismatch(
-  { candidate, firstMatch, lastMatch }: ScoredCandidate,
+  { first, last }: NameCandidate,
   encoded: EncodedName,
 ): FieldComparison {
-  const firstWords = trimStrayWords(candidate.firstWords);
   const mismatchedWords = [
-    ...(firstMatch === 'none' ? firstWords.slice(0, 1) : []),
-    ...(lastMatch === 'none' ? trimStrayWords(candidate.lastWords) : []),
+    ...(first.match === 'none' ? trimStrayWords(first.words).slice(0, 1) : []),
+    ...(last.match === 'none' ? trimStrayWords(last.words) : []),
   ];
-  const printedName = [...candidate.firstWords, ...candidate.lastWords]
+  const printedName = [...first.words, ...last.words]
     .map(word => word.text)
     .join(' ')
-    .replace(/,/g, '')
+    .replace(/ ?,/g, '')
     .replace(/- /g, '-');
   return {
     status: 'mismatch',
@@ -103,24 +90,25 @@ export function compareName(
   encoded: EncodedName,
   isFront: boolean,
 ): FieldComparison {
-  const ranked = listNameCandidates(findNameFields(lines, encoded))
-    .map(candidate => scoreCandidate(candidate, encoded))
-    .sort((left, right) => right.score - left.score);
-  const matchScore = ranked.find(isMatch)?.score ?? 0;
-  const mismatch = ranked.find(
-    scored => !isMatch(scored) && isIdentified(scored, isFront),
+  const candidates = listNameCandidates(
+    findNameFields(lines, encoded),
+    encoded,
   );
-
-  if (matchScore >= MIN_MATCH_SCORE && matchScore > (mismatch?.score ?? 0)) {
+  const matches = candidates.filter(isMatch);
+  const mismatches = candidates.filter(
+    candidate => !isMatch(candidate) && isIdentified(candidate, isFront),
+  );
+  const matchScore = getTopScore(matches);
+  const mismatchScore = getTopScore(mismatches);
+  if (matchScore > mismatchScore && matchScore >= MIN_MATCH_SCORE) {
     return { status: 'match' };
   }
-  const strongMatchScore = ranked.find(isStrongMatch)?.score ?? 0;
-  if (
-    mismatch &&
-    mismatch.score > matchScore &&
-    mismatch.score - strongMatchScore >= MIN_MISMATCH_LEAD
-  ) {
-    return describeMismatch(mismatch, encoded);
-  }
-  return { status: 'unread' };
+
+  const mismatch = mismatches.find(
+    candidate => scoreCandidate(candidate) === mismatchScore,
+  );
+  const lead = mismatchScore - getTopScore(matches.filter(isCloseMatch));
+  return mismatch && mismatchScore > matchScore && lead >= MIN_MISMATCH_LEAD
+    ? describeMismatch(mismatch, encoded)
+    : { status: 'unread' };
 }

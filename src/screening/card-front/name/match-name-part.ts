@@ -3,16 +3,17 @@ import type { EncodedNamePart } from './encoded-name';
 import type { Token } from './tokenize-line';
 
 /**
- * `strong` is close enough to identify the words as the name. `weak` is a
- * match only once position or labels have identified them.
+ * - `strong`: close enough to identify the words as the name.
+ * - `partial`: as close, but the field has further words.
+ * - `weak`: a match only once position or labels have identified the words.
  */
-export type PartMatch = 'strong' | 'weak' | 'none';
+export type PartMatch = 'strong' | 'partial' | 'weak' | 'none';
 
 const MAX_EDIT_DISTANCE = 2;
 /** A strong match allows one edit for each this many letters. */
 const LETTERS_PER_EDIT = 4;
 /** A word this short may be an initial, a misread label or noise. */
-const MAX_STRAY_LENGTH = 2;
+export const MAX_STRAY_LENGTH = 2;
 
 export function joinLetters(words: Token[]): string {
   return words.reduce((letters, word) => letters + word.letters, '');
@@ -55,6 +56,8 @@ export function findCloseRanges(words: Token[], encoded: EncodedNamePart) {
       printed += words[end - 1].letters;
       if (isWithinDistance(printed, encoded, maxDistance)) {
         ranges.push({ start, end });
+      } else if (printed.length > encoded.letters.length + maxDistance) {
+        break;
       }
     }
   }
@@ -78,11 +81,12 @@ export function matchLastName(
   if (isWholeField) {
     return 'strong';
   }
-  const isMatch =
-    ranges.length > 0 ||
-    [words, trimStrayWords(words)].some(variant =>
-      isWithinDistance(joinLetters(variant), encoded, MAX_EDIT_DISTANCE),
-    );
+  if (ranges.length > 0) {
+    return 'partial';
+  }
+  const isMatch = [words, trimStrayWords(words)].some(variant =>
+    isWithinDistance(joinLetters(variant), encoded, MAX_EDIT_DISTANCE),
+  );
   return isMatch ? 'weak' : 'none';
 }
 

@@ -1,23 +1,48 @@
-import { classifyAddressLines, type AddressLineKind } from './address-lines';
+import { findAddressLines, type AddressLines } from './address-lines';
 import { JURISDICTION_NAMES } from './card-vocabulary';
 import type { EncodedName } from './encoded-name';
 import { findCloseRanges, isStrayWord, joinLetters } from './match-name-part';
-import { tokenizeLine } from './tokenize-line';
+import { tokenizeLine, type Token } from './tokenize-line';
 import { findWordRuns, type WordRun } from './word-runs';
 
 /** A word run that may hold the name or a part of it. */
 export interface NameField extends WordRun {
-  /** True when it may be a heading, an address line, a signature or noise. */
+  /** True when it may be a heading, an address line or a signature. */
   isAmbiguous: boolean;
   isAboveAddress: boolean;
 }
 
 // These bound the number of name candidates per frame.
-const MAX_FIELD_COUNT = 24;
-const MAX_WORD_COUNT = 9;
+const MAX_FIELD_COUNT = 20;
+const MAX_WORDS_PER_FIELD = 8;
+const MAX_WORDS_PER_FRAME = 36;
 
 /** Allows for a label and another column between the name and the address. */
 const MAX_LINES_TO_ADDRESS = 3;
+
+const TITLE_CASE_STREET = /\d(?:[a-z]{2})? (?:[NSEW] )?[A-Z][a-z]/;
+
+function limitRuns(runs: WordRun[]): WordRun[] {
+  let wordCount = 0;
+  return runs
+    .filter(run => run.words.length <= MAX_WORDS_PER_FIELD)
+    .slice(0, MAX_FIELD_COUNT)
+    .filter(run => {
+      wordCount += run.words.length;
+      return wordCount <= MAX_WORDS_PER_FRAME;
+    });
+}
+
+/** Stray words without a label, unless one is a misread of a short name. */
+function isNoise({ words, label }: WordRun, encoded: EncodedName): boolean {
+  const resemblesName = ({ letters }: Token) =>
+    [...encoded.words].some(
+      word => word.length === letters.length && word[0] === letters[0],
+    );
+  return (
+    label === null && words.every(isStrayWord) && !words.some(resemblesName)
+  );
+}
 
 /** True when a part of the barcode's name spans `upper` and `lower`. */
 function isWrapped(
@@ -55,20 +80,14 @@ function joinWrappedRuns(runs: WordRun[], encoded: EncodedName): WordRun[] {
 
 function resemblesOtherText(
   { words, lineIndex, label, isBesideHeading }: WordRun,
-  addressKinds: (AddressLineKind | null)[],
+  address: AddressLines,
   encoded: EncodedName,
 ): boolean {
-  const isInsideAddress =
-    addressKinds[lineIndex - 1] === 'street' ||
-    addressKinds[lineIndex + 1] === 'city';
-  const isNoise = words.every(
-    word => isStrayWord(word) && !encoded.words.has(word.letters),
-  );
   const isJurisdiction = JURISDICTION_NAMES.has(joinLetters(words));
   return (
-    isInsideAddress ||
+    address.suspectedIndexes.includes(lineIndex) ||
     isBesideHeading ||
-    (label === null && (isNoise || isJurisdiction))
+    (label === null && isJurisdiction)
   );
 }
 
@@ -77,33 +96,37 @@ export function findNameFields(
   lines: string[],
   encoded: EncodedName,
 ): NameField[] {
-  const addressKinds = classifyAddressLines(lines);
+  const address = findAddressLines(lines);
   const tokenLines = lines.map((line, lineIndex) =>
-    addressKinds[lineIndex] ? [] : tokenizeLine(line, encoded.words),
+    address.recognizedIndexes.includes(lineIndex)
+      ? []
+      : tokenizeLine(line, encoded.words),
   );
-  const runs = findWordRuns(tokenLines)
-    .filter(run => run.words.length <= MAX_WORD_COUNT)
-    .slice(0, MAX_FIELD_COUNT);
+  const runs = limitRuns(
+    findWordRuns(tokenLines).filter(run => !isNoise(run, encoded)),
+  );
   const fields = joinWrappedRuns(runs, encoded).map(run => ({
     ...run,
-    isAmbiguous: resemblesOtherText(run, addressKinds, encoded),
+    isAmbiguous: resemblesOtherText(run, address, encoded),
     isAboveAddress: false,
   }));
 
   // On a card that prints capitals, other text is a signature or a label.
-  if (fields.some(field => field.isUpperCase && !field.isAmbiguous)) {
+  const printsCapitals =
+    fields.some(field => field.isUpperCase && !field.isAmbiguous) &&
+    !TITLE_CASE_STREET.test(lines[address.startIndex] ?? '');
+  if (printsCapitals) {
     for (const field of fields) {
       field.isAmbiguous ||= !field.isUpperCase && field.label === null;
     }
   }
 
-  const addressIndex = addressKinds.findIndex(kind => kind !== null);
   const nearest = fields
-    .filter(field => !field.isAmbiguous && field.lineIndex < addressIndex)
+    .filter(field => !field.isAmbiguous && field.lineIndex < address.startIndex)
     .pop();
   if (nearest) {
     nearest.isAboveAddress =
-      addressIndex - nearest.lineIndex <= MAX_LINES_TO_ADDRESS;
+      address.startIndex - nearest.lineIndex <= MAX_LINES_TO_ADDRESS;
   }
   return fields;
 }

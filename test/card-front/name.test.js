@@ -1,0 +1,235 @@
+import fc from 'fast-check';
+import { captureFlagCodes, scanCard } from './fixtures';
+
+const MISMATCH = ['NAME_MISMATCH'];
+
+describe.each([
+  '1 <last>\n2 <first> JOY',
+  '1.<last> 2.<first>',
+  '1<last>\n2<first> J',
+  'LN <last>\nFN <first> JOY',
+  'DONOR LN <last>\nFN <first> JOY',
+  'LN\nFN\n<last>\n<first> JOY',
+  '<last>\n<first> JOY',
+  '<last>\n<first>\nJOY',
+  '<first> JOY\n<last>',
+  '<last>, <first> JOY',
+  '<last> JR., <first> JOY',
+  '<last> <first> JOY',
+  '<first> JOY <last>',
+  '<first> J. <last>, III',
+  'Name: <first> JOY <last>',
+  '1,2 NAME/NOM\n<last>,\n<first>,JOY',
+  'Surname / Nom\n<last>\nGiven names / Prénoms\n<first> JOY',
+  '<last> CLASS D\nVETERAN <first> JOY HGT 5-06',
+  'A1234567 <last>\n08/19/2024 <first>',
+  '<last>\n<first> JOY\nMarta Kestrel',
+  'Marta Kestrel <last>\n<first> JOY',
+  'Marta Kestrel\n<first> JOY <last>',
+])('the layout %j', layout => {
+  function scanName(first, last) {
+    return scanCard({
+      name: layout.replace('<first>', first).replace('<last>', last),
+    });
+  }
+
+  test("passes the barcode's name", () => {
+    expect(scanName('MARTA', 'KESTREL')).toEqual([]);
+  });
+
+  test.each([
+    ['MARTA', 'OSPREY'],
+    ['DENISE', 'KESTREL'],
+    ['DENISE', 'OSPREY'],
+  ])('flags %s %s', (first, last) => {
+    expect(scanName(first, last)).toEqual(MISMATCH);
+  });
+});
+
+describe('edit distance', () => {
+  test.each([
+    ['KESTREL', 'KASTRAL', []],
+    ['KESTREL', 'KASTRAN', MISMATCH],
+    ['LI', 'LIAN', []],
+    ['LI', 'LIANG', MISMATCH],
+  ])('%s printed as %s gives %j', (lastName, printed, expected) => {
+    expect(scanCard({ name: `${printed}\nMARTA JOY` }, { lastName })).toEqual(
+      expected,
+    );
+  });
+
+  test.each([
+    'WN LIANG\nMARTA',
+    'LIANG JR\nMARTA',
+    'LIANG\nMARTA LEE',
+    'LIANG\nMARTA\nSS',
+  ])('does not apply to a stray token in %j', name => {
+    expect(scanCard({ name }, { lastName: 'LI' })).toEqual(MISMATCH);
+  });
+});
+
+describe('forms of one name', () => {
+  test.each([
+    ['PEÑA\nZOË', 'ZOE', 'PENA'],
+    ['DANGELO\nMARTA', 'MARTA', "D'ANGELO"],
+    ['DE LA CRUZ\nANNE-MARIE', 'ANNEMARIE', 'DELACRUZ'],
+    ['GARCIA LOPEZ\nMARTA', 'MARTA', 'GARCIA-LOPEZ'],
+    ['GARCIA-LOPEZ\nMARTA JOY', 'MARTA', 'GARCIA'],
+    ['1 ASHWORTH-\nPENNINGTON\n2 MARTA', 'MARTA', 'ASHWORTH-PENNINGTON'],
+    ['MARTA JOY RUIZ DE\nLA FUENTE', 'MARTA', 'RUIZ DE LA FUENTE'],
+    ['KESTREL, Marta Joy', 'MARTA', 'KESTREL'],
+    ['Marta Joy Kestrel', 'MARTA', 'KESTREL'],
+    ['kestrel\nmarta', 'Marta', 'Kestrel'],
+    ['McKAY\nJ0SE', 'JOSE', 'MCKAY'],
+    ['1 KESTREL\n2 MARTA LANE', 'MARTA', 'KESTREL'],
+    ['MARTA ST CYR', 'MARTA', 'ST CYR'],
+  ])('%j matches %s %s', (name, firstName, lastName) => {
+    expect(scanCard({ name }, { firstName, lastName })).toEqual([]);
+  });
+
+  test('a compound surname with a different half is flagged', () => {
+    expect(
+      scanCard({ name: 'GARCIA-MARTIN\nMARTA' }, { lastName: 'GARCIA-LOPEZ' }),
+    ).toEqual(MISMATCH);
+  });
+});
+
+describe('truncated names', () => {
+  test('a truncated last name is compared on its encoded length', () => {
+    expect(
+      scanCard(
+        { name: 'KESTRELLINGTON\nMARTA' },
+        { isLastNameTruncated: true },
+      ),
+    ).toEqual([]);
+  });
+
+  test('a truncated first name is compared on its encoded length', () => {
+    expect(
+      scanCard({ name: 'KESTREL\nMARTALENA' }, { isFirstNameTruncated: true }),
+    ).toEqual([]);
+  });
+
+  test('a prefix without the truncation mark is flagged', () => {
+    expect(scanCard({ name: 'KESTRELLINGTON\nMARTA' })).toEqual(MISMATCH);
+  });
+
+  test('a truncated name with a different prefix is flagged', () => {
+    expect(
+      scanCard({ name: 'OSPREYLINGTON\nMARTA' }, { isLastNameTruncated: true }),
+    ).toEqual(MISMATCH);
+  });
+});
+
+describe("the barcode's name elsewhere on the card", () => {
+  test.each([
+    ['KESTREL', { address: '418 KESTREL AVE\nDAYTON, OH 45402' }],
+    ['KESTREL', { address: '1 KESTREL LANE\nDAYTON, OH 45402' }],
+    ['KESTREL', { address: '418 LINDEN AVE\nKESTREL, OH 45402' }],
+    ['KESTREL', { address: '418 LINDEN AVE\nKESTREL\nOH 45402' }],
+    ['BROWN', { footer: 'EYES BROWN' }],
+    ['WASHINGTON', { heading: 'WASHINGTON' }],
+  ])('%s in %j is not the printed name', (lastName, frame) => {
+    expect(scanCard({ ...frame, name: 'MARTA\nOSPREY' }, { lastName })).toEqual(
+      MISMATCH,
+    );
+  });
+
+  test('a middle name is not the first name', () => {
+    expect(scanCard({ name: 'KESTREL\nDENISE MARTA' })).toEqual(MISMATCH);
+  });
+
+  test('a name between the first and last words is inconclusive', () => {
+    expect(scanCard({ name: 'MARTA KESTREL OSPREY' })).toBeNull();
+  });
+
+  test('labelled first and last names are not interchangeable', () => {
+    expect(scanCard({ name: 'LN MARTA\nFN KESTREL' })).toEqual(MISMATCH);
+  });
+});
+
+describe.each([
+  'WASHINGTON',
+  'LANE',
+  'STREET',
+  'CLASS',
+  'DRIVER',
+  'HAIR',
+  'LAST',
+  'NO',
+])('the surname %s', lastName => {
+  test.each([
+    '1 <last>\n2 MARTA JOY',
+    '<last>\nMARTA JOY',
+    '<last>, MARTA JOY',
+    'MARTA JOY <last>',
+  ])('passes in the layout %j', layout => {
+    expect(
+      scanCard({ name: layout.replace('<last>', lastName) }, { lastName }),
+    ).toEqual([]);
+  });
+});
+
+describe('a partly legible name', () => {
+  test.each([
+    '',
+    'KESTREL',
+    '1 KESTREL',
+    '2 MARTA JOY',
+    'MARTA J',
+    'EE\nMARTA',
+  ])('%j is no reading', name => {
+    expect(scanCard({ name })).toBeNull();
+  });
+
+  test('a middle name does not stand in for a dropped short surname', () => {
+    expect(scanCard({ name: 'MARTA JOY' }, { lastName: 'LI' })).toBeNull();
+  });
+
+  test('a misread short surname passes', () => {
+    expect(scanCard({ name: 'Ll\nMARTA JOY' }, { lastName: 'LI' })).toEqual([]);
+  });
+
+  test('a compound surname alone is no reading', () => {
+    expect(
+      scanCard({ name: 'GARCIA LOPEZ' }, { lastName: 'GARCIA LOPEZ' }),
+    ).toBeNull();
+  });
+});
+
+describe('text blocks in any order', () => {
+  const BLOCKS = [
+    'OHIO',
+    'DRIVER LICENSE',
+    '418 LINDEN AVE\nDAYTON, OH 45402',
+    'DOB\n03/07/1994',
+    'ISS 08/19/2024',
+    'EXP 08/19/2030',
+    'SEX F\nEYES BRO',
+    'ORGAN DONOR',
+    'Marta Kestrel',
+  ];
+
+  test.each([
+    [['KESTREL\nMARTA JOY'], []],
+    [['1 KESTREL', '2 MARTA JOY'], []],
+    [['KESTREL', 'MARTA JOY'], []],
+    [['MARTA JOY KESTREL'], []],
+    [['OSPREY\nMARTA JOY'], MISMATCH],
+    [['MARTA JOY OSPREY'], MISMATCH],
+    [['1 OSPREY', '2 DENISE'], MISMATCH],
+    [['KESTREL, DENISE'], MISMATCH],
+  ])('the name blocks %j give %j', (nameBlocks, expected) => {
+    const blocks = [...BLOCKS, ...nameBlocks];
+    fc.assert(
+      fc.property(
+        fc.shuffledSubarray(blocks, { minLength: blocks.length }),
+        shuffled => {
+          const frame = shuffled.join('\n');
+          expect(captureFlagCodes([frame, frame])).toEqual(expected);
+        },
+      ),
+      { seed: 1, numRuns: 100 },
+    );
+  });
+});
