@@ -9,25 +9,31 @@ export interface DateReading {
   flags: Flag[];
 }
 
-// No month is 19 or 20, so no value is a date in both orders.
-const YEAR_FIRST = /^((?:19|20)\d\d)[-/. ]?(\d\d)[-/. ]?(\d\d)$/;
-const MONTH_FIRST = /^([01]\d)[-/. ]?(\d\d)[-/. ]?((?:19|20)\d\d)$/;
+const EIGHT_DIGITS = /^\d{8}$/;
+// As in `08-10-2006` and `2006/08/10`.
+const GROUPED_DIGITS = /^(?:\d\d\W\d\d\W\d{4}|\d{4}\W\d\d\W\d\d)$/;
 
 // All zeros, or the year 9999 in either order.
-const NO_DATE = /^0{8}$|^9999|9999$/;
+const NO_DATE = /^(?:0{8}|9999\d{4}|\d{4}9999)$/;
 
+function isSupportedYear(year: number): boolean {
+  return year >= 1900 && year <= 2099;
+}
+
+/** Reads CCYYMMDD or MMDDCCYY. No month is 19 or 20, so no value fits both. */
 function parseDate(value: string): CalendarDate | null {
-  const monthFirst = MONTH_FIRST.exec(value);
-  if (monthFirst) {
-    const [, month, day, year] = monthFirst;
-    return createCalendarDate(Number(year), Number(month), Number(day));
+  const digits = GROUPED_DIGITS.test(value) ? value.replace(/\W/g, '') : value;
+  if (!EIGHT_DIGITS.test(digits)) {
+    return null;
   }
-  const yearFirst = YEAR_FIRST.exec(value);
-  if (yearFirst) {
-    const [, year, month, day] = yearFirst;
-    return createCalendarDate(Number(year), Number(month), Number(day));
-  }
-  return null;
+  const firstHalf = Number(digits.slice(0, 4));
+  const secondHalf = Number(digits.slice(4));
+  const isYearFirst = isSupportedYear(firstHalf);
+  const year = isYearFirst ? firstHalf : secondHalf;
+  const mmdd = isYearFirst ? secondHalf : firstHalf;
+  return isSupportedYear(year)
+    ? createCalendarDate(year, Math.floor(mmdd / 100), mmdd % 100)
+    : null;
 }
 
 function rejectDate(cause: string): DateReading {

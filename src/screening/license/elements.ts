@@ -7,33 +7,38 @@ import {
   SEPARATOR_CHARACTERS,
 } from './syntax';
 
-// The elements that the app reads. All others, the street address included, are skipped.
-const FIELD_BY_ELEMENT_ID = {
-  DAA: 'fullName',
-  DAB: 'lastName',
-  DCS: 'lastName',
-  DAC: 'firstName',
-  DCT: 'givenNames',
-  DDE: 'lastNameTruncation',
-  DDF: 'firstNameTruncation',
-  DBB: 'dob',
-  DBA: 'expiry',
-  DAQ: 'documentNumber',
-  DAJ: 'mailingState',
-  DAO: 'residenceState',
-} as const;
+// Every other element, the street address included, is skipped.
+const USED_ELEMENT_IDS = [
+  'DAA', // full name, version 1
+  'DAB', // last name, version 1
+  'DAC', // first name
+  'DAJ', // state of the mailing address
+  'DAO', // state of residence, version 1
+  'DAQ', // document number
+  'DBA', // expiry date
+  'DBB', // birth date
+  'DCS', // last name
+  'DCT', // given names, versions 2 and 3
+  'DDE', // last name truncation
+  'DDF', // first name truncation
+] as const;
 
-type ElementId = keyof typeof FIELD_BY_ELEMENT_ID;
-type Field = (typeof FIELD_BY_ELEMENT_ID)[ElementId];
+type ElementId = (typeof USED_ELEMENT_IDS)[number];
 
-/** Each field's values in payload order. A placeholder is an empty string. */
-export type ElementValues = Partial<Record<Field, string[]>>;
+/** Each element is its id followed by its value, in payload order. */
+export type Elements = string[];
+
+const ID_LENGTH = 3;
 
 const ELEMENT_START = `(?:^|${SEPARATOR})${PADDING}*(?:${IDENTITY_MARKER} *)?`;
-const KNOWN_ID = Object.keys(FIELD_BY_ELEMENT_ID).join('|');
-const VALUE_WITHOUT_TRAILING_PADDING = `[^${SEPARATOR_CHARACTERS}]*(?<!${PADDING})`;
 const ELEMENT = new RegExp(
-  `${ELEMENT_START}(${KNOWN_ID})(${VALUE_WITHOUT_TRAILING_PADDING})`,
+  [
+    `(?:${USED_ELEMENT_IDS.join('|')})`,
+    // Checked after the id, so that it does not run at every character.
+    `(?<=${ELEMENT_START}.{${ID_LENGTH}})`,
+    // The value, without trailing padding.
+    `[^${SEPARATOR_CHARACTERS}]*(?<!${PADDING})`,
+  ].join(''),
   'g',
 );
 
@@ -43,18 +48,8 @@ export function clearPlaceholder(value: string): string {
   return PLACEHOLDER.test(value) ? '' : value;
 }
 
-function collectValues(subfileText: string): ElementValues {
-  const values: ElementValues = {};
-  for (const match of subfileText.matchAll(ELEMENT)) {
-    const field = FIELD_BY_ELEMENT_ID[match[1] as ElementId];
-    values[field] ??= [];
-    values[field].push(clearPlaceholder(match[2].trim()));
-  }
-  return values;
-}
-
-function hasMultipleFields(values: ElementValues): boolean {
-  return Object.keys(values).length > 1;
+function matchElements(subfileText: string): Elements {
+  return subfileText.match(ELEMENT) ?? [];
 }
 
 /**
@@ -62,21 +57,33 @@ function hasMultipleFields(values: ElementValues): boolean {
  * applies only if the text does not split without it, so a pipe or an id inside
  * a value stays part of that value.
  */
-export function readElements(text: string): ElementValues {
-  const values = collectValues(extractIdentitySubfiles(text));
-  if (hasMultipleFields(values)) {
-    return values;
+export function readElements(text: string): Elements {
+  const elements = matchElements(extractIdentitySubfiles(text));
+  if (elements.length > 1) {
+    return elements;
   }
   const repairedText = extractIdentitySubfiles(
     replaceSubstituteSeparators(text),
   );
-  const repairedValues = collectValues(repairedText);
-  return hasMultipleFields(repairedValues)
-    ? repairedValues
-    : collectValues(inferSeparators(repairedText));
+  const repairedElements = matchElements(repairedText);
+  return repairedElements.length > 1
+    ? repairedElements
+    : matchElements(inferSeparators(repairedText));
 }
 
-/** Prefers a non-empty value. Returns null when `values` has no entries. */
-export function selectValue(values: string[] = []): string | null {
-  return values.find(value => value !== '') ?? values[0] ?? null;
+function extractValue(element: string): string {
+  return clearPlaceholder(element.slice(ID_LENGTH).trim());
+}
+
+/** Returns '' for an empty or placeholder value, and null if `id` is absent. */
+export function getValue(elements: Elements, id: ElementId): string | null {
+  const element = elements.find(each => each.startsWith(id) && each !== id);
+  if (element !== undefined) {
+    return extractValue(element);
+  }
+  return elements.includes(id) ? '' : null;
+}
+
+export function getAllValues(elements: Elements, id: ElementId): string[] {
+  return elements.filter(element => element.startsWith(id)).map(extractValue);
 }

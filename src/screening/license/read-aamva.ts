@@ -1,52 +1,62 @@
 import type { LicenseReading, ParsedDocument } from '../types';
 import { readDate } from './dates';
-import { readElements, selectValue, type ElementValues } from './elements';
+import {
+  getAllValues,
+  getValue,
+  readElements,
+  type Elements,
+} from './elements';
 import { findIssuer } from './issuers';
-import { readHolderName } from './names';
+import { readFirstName, readLastName } from './names';
 
 // Scanners alter or prefix the `@` preamble, so any short text may precede the
-// file type. The version is not read: no element id changes meaning with it.
+// file type. The version is not read: no id in use changes meaning with it.
 const HEADER = /^[^]{0,40}?(?:ANSI|AAMVA)\W{0,4}(\d{5,6})/;
+const LAST_NAME_TRUNCATED = 'DDET';
+const FIRST_NAME_TRUNCATED = 'DDFT';
 const STATE_CODE = /^[A-Z]{2}$/;
 
-function hasMandatoryElements(values: ElementValues): boolean {
-  const { documentNumber, lastName, fullName, dob, expiry } = values;
-  return Boolean(documentNumber && (lastName || fullName) && dob && expiry);
+function hasMandatoryElements(elements: Elements): boolean {
+  const values = [
+    readLastName(elements),
+    getValue(elements, 'DAQ'),
+    getValue(elements, 'DBB'),
+    getValue(elements, 'DBA'),
+  ];
+  return !values.includes(null);
 }
 
-function findAddressState({
-  mailingState = [],
-  residenceState = [],
-}: ElementValues): string | null {
-  const states = [...mailingState, ...residenceState];
-  return (
-    states
-      .map(state => state.toUpperCase())
-      .find(state => STATE_CODE.test(state)) ?? null
-  );
+function readState(elements: Elements, id: 'DAJ' | 'DAO'): string | null {
+  const state = getValue(elements, id)?.toUpperCase() ?? '';
+  return STATE_CODE.test(state) ? state : null;
 }
 
 /** Returns null unless `payload` has an AAMVA header or every mandatory element. */
 export function readAamva(
   payload: string,
 ): ParsedDocument<LicenseReading> | null {
-  const [header = '', iin = ''] = HEADER.exec(payload) ?? [];
-  const values = readElements(payload.slice(header.length));
-  if (header === '' && !hasMandatoryElements(values)) {
+  const header = HEADER.exec(payload);
+  const elements = readElements(
+    header ? payload.slice(header[0].length) : payload,
+  );
+  if (header === null && !hasMandatoryElements(elements)) {
     return null;
   }
-  const { firstName, lastName } = readHolderName(values);
-  const dob = readDate('birth date', values.dob);
-  const expiry = readDate('expiry date', values.expiry);
+  const headerIssuer = header ? findIssuer(header[1]) : null;
+  const dob = readDate('birth date', getAllValues(elements, 'DBB'));
+  const expiry = readDate('expiry date', getAllValues(elements, 'DBA'));
   return {
-    documentNumber: selectValue(values.documentNumber) || null,
+    documentNumber: getValue(elements, 'DAQ') || null,
     reading: {
       docType: 'dl',
-      issuer: findIssuer(iin) ?? findAddressState(values),
-      firstName,
-      lastName,
-      isFirstNameTruncated: selectValue(values.firstNameTruncation) === 'T',
-      isLastNameTruncated: selectValue(values.lastNameTruncation) === 'T',
+      issuer:
+        headerIssuer ??
+        readState(elements, 'DAJ') ??
+        readState(elements, 'DAO'),
+      firstName: readFirstName(elements),
+      lastName: readLastName(elements),
+      isFirstNameTruncated: elements.includes(FIRST_NAME_TRUNCATED),
+      isLastNameTruncated: elements.includes(LAST_NAME_TRUNCATED),
       dob: dob.date,
       expiry: expiry.date,
       flags: [...dob.flags, ...expiry.flags],

@@ -6,6 +6,9 @@ import { decodeSpelledOutControls } from './separators';
 // Several times the capacity of a PDF417 symbol.
 const MAX_PAYLOAD_LENGTH = 8192;
 
+// Shows that the scanner passed the control characters through unchanged.
+const INTACT_PREAMBLE = '@\n\x1e\r';
+
 function createUnrecognizedDocument(): ParsedDocument<LicenseReading> {
   return {
     documentNumber: null,
@@ -36,6 +39,8 @@ export function readLicense(
   if (payload.length > MAX_PAYLOAD_LENGTH) {
     return createUnrecognizedDocument();
   }
-  const text = decodeSpelledOutControls(payload);
+  const text = payload.startsWith(INTACT_PREAMBLE)
+    ? payload
+    : decodeSpelledOutControls(payload);
   return readAamva(text) ?? readTracks(text) ?? createUnrecognizedDocument();
 }

@@ -31,32 +31,31 @@ function skipLeadingZSubfile(body: string): string {
   return pattern ? sliceFromMatch(body, pattern) : '';
 }
 
-/** Restores a dropped CR before the Z subfile that `directory` lists. */
-function restoreTerminator(body: string, directory: string): string {
+/** Finds the Z subfile that `directory` lists when the CR before it was dropped. */
+function findUnterminatedZSubfile(body: string, directory: string): number {
   const zType = /Z[A-Z]/.exec(directory)?.[0];
-  if (zType === undefined || Z_SUBFILE.test(body)) {
-    return body;
+  if (zType === undefined) {
+    return -1;
   }
-  const markerAndId = `${zType}${zType}`;
-  const index = body.lastIndexOf(
-    body.includes(markerAndId) ? markerAndId : `${zType}A`,
-  );
-  return index === -1 ? body : `${body.slice(0, index)}\r${body.slice(index)}`;
+  const markerIndex = body.lastIndexOf(`${zType}${zType}`);
+  return markerIndex === -1 ? body.lastIndexOf(`${zType}A`) : markerIndex;
 }
 
-function removeZSubfiles(body: string): string {
-  let identityText = '';
-  let remainder = body;
-  let zIndex = remainder.search(Z_SUBFILE);
-  while (zIndex !== -1) {
-    identityText += remainder.slice(0, zIndex);
-    remainder = sliceFromMatch(
-      remainder.slice(zIndex),
-      TERMINATOR_THEN_IDENTITY_SUBFILE,
-    );
-    zIndex = remainder.search(Z_SUBFILE);
+/** `body` starts with an identity subfile. */
+function removeZSubfiles(body: string, directory = ''): string {
+  const delimitedIndex = body.search(Z_SUBFILE);
+  const zIndex =
+    delimitedIndex === -1
+      ? findUnterminatedZSubfile(body, directory)
+      : delimitedIndex;
+  if (zIndex === -1) {
+    return body;
   }
-  return identityText + remainder;
+  const remainder = sliceFromMatch(
+    body.slice(zIndex),
+    TERMINATOR_THEN_IDENTITY_SUBFILE,
+  );
+  return body.slice(0, zIndex) + removeZSubfiles(remainder);
 }
 
 /**
@@ -67,9 +66,7 @@ function removeZSubfiles(body: string): string {
 export function extractIdentitySubfiles(text: string): string {
   const body = sliceFromMatch(text, FIRST_SUBFILE);
   const directory = text.slice(0, text.length - body.length);
-  return removeZSubfiles(
-    body.startsWith('Z')
-      ? skipLeadingZSubfile(body)
-      : restoreTerminator(body, directory),
-  );
+  return body.startsWith('Z')
+    ? removeZSubfiles(skipLeadingZSubfile(body))
+    : removeZSubfiles(body, directory);
 }

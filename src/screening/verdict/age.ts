@@ -5,14 +5,19 @@ import {
 } from '../calendar-date';
 import type { CalendarDate, ScreeningPolicy } from '../types';
 
+function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
+function getMonthAndDay(date: CalendarDate): string {
+  return date.slice(5);
+}
+
 /** Whole years. In a common year, a 29 February birthday is reached on 1 March. */
 export function calculateAge(dob: CalendarDate, today: CalendarDate): number {
-  const birth = splitCalendarDate(dob);
-  const current = splitCalendarDate(today);
-  const isBeforeBirthday =
-    current.month < birth.month ||
-    (current.month === birth.month && current.day < birth.day);
-  return current.year - birth.year - (isBeforeBirthday ? 1 : 0);
+  const yearCount = getYear(today) - getYear(dob);
+  const isBeforeBirthday = getMonthAndDay(today) < getMonthAndDay(dob);
+  return isBeforeBirthday ? yearCount - 1 : yearCount;
 }
 
 /** The first date on which `calculateAge` returns `age`. */

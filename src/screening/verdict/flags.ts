@@ -12,6 +12,9 @@ const FAILING_CODES: FlagCode[] = ['UNDERAGE', 'EXPIRED', 'CHECKSUM_FAIL'];
 
 /** Returns one flag per code, in `FLAG_ORDER`, with one line per distinct detail. */
 export function mergeFlags(flags: Flag[]): Flag[] {
+  if (flags.length <= 1) {
+    return flags;
+  }
   const raisedCodes = flags.map(flag => flag.code);
   return FLAG_ORDER.filter(code => raisedCodes.includes(code)).map(code => {
     const details = flags
