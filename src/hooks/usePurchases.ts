@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import {
-  setTransactionOutcome,
+  clearTransactionOutcome,
   type BillingState,
   type Transaction,
   type TransactionOutcome,
@@ -42,7 +42,7 @@ export function usePurchases() {
       dispatch(loadProducts());
     }
     return () => {
-      dispatch(setTransactionOutcome(null));
+      dispatch(clearTransactionOutcome());
     };
   }, [dispatch, isOnline]);
 

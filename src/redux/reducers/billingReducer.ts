@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Product } from '../../services/billing/billing-port';
-import type { StoreFailure } from '../../services/billing/store-timeout';
 import type { PurchaseKind } from '../../types';
 import { setEntitlement } from './entitlementReducer';
 
@@ -8,7 +7,7 @@ import { setEntitlement } from './entitlementReducer';
 export type Transaction = PurchaseKind | 'restore';
 
 export type TransactionOutcome =
-  StoreFailure | 'purchased' | 'restored' | 'nothing-to-restore';
+  'timeout' | 'rejected' | 'purchased' | 'restored' | 'nothing-to-restore';
 
 export interface BillingState {
   isOnline: boolean;
@@ -45,14 +44,21 @@ const billingSlice = createSlice({
     failEntitlementCheck(state) {
       state.hasEntitlementCheckFailed = true;
     },
-    setPendingTransaction(state, action: PayloadAction<Transaction | null>) {
+    beginTransaction(state, action: PayloadAction<Transaction>) {
       state.pendingTransaction = action.payload;
+      state.transactionOutcome = null;
     },
-    setTransactionOutcome(
-      state,
-      action: PayloadAction<TransactionOutcome | null>,
-    ) {
+    endTransaction(state, action: PayloadAction<TransactionOutcome>) {
+      state.pendingTransaction = null;
       state.transactionOutcome = action.payload;
+    },
+    reportLateOutcome(state, action: PayloadAction<TransactionOutcome>) {
+      if (state.transactionOutcome === 'timeout') {
+        state.transactionOutcome = action.payload;
+      }
+    },
+    clearTransactionOutcome(state) {
+      state.transactionOutcome = null;
     },
   },
   extraReducers: builder => {
@@ -67,8 +73,10 @@ export const {
   setProducts,
   failProductLoad,
   failEntitlementCheck,
-  setPendingTransaction,
-  setTransactionOutcome,
+  beginTransaction,
+  endTransaction,
+  reportLateOutcome,
+  clearTransactionOutcome,
 } = billingSlice.actions;
 
 export default billingSlice.reducer;

@@ -1,13 +1,17 @@
 import { getPaidUntilMs } from '../../services/billing/access';
-import type { StoreEntitlement } from '../../services/billing/billing-port';
+import type {
+  Billing,
+  StoreEntitlement,
+} from '../../services/billing/billing-port';
 import { waitForStore } from '../../services/billing/store-timeout';
 import { toIsoDateTime } from '../../services/clock/local-time';
 import {
+  beginTransaction,
+  endTransaction,
   failEntitlementCheck,
   failProductLoad,
-  setPendingTransaction,
+  reportLateOutcome,
   setProducts,
-  setTransactionOutcome,
   type Transaction,
   type TransactionOutcome,
 } from '../reducers/billingReducer';
@@ -51,22 +55,25 @@ function applyQuery(
   };
 }
 
-function applyRestore(
-  restore: Promise<StoreEntitlement>,
+/** Sends `transaction` to the store and saves its response. Never rejects. */
+function sendTransaction(
+  billing: Billing,
+  transaction: Transaction,
 ): Thunk<Promise<TransactionOutcome>> {
   return async dispatch => {
-    const { kind } = await dispatch(applyQuery(restore));
-    return kind === 'none' ? 'nothing-to-restore' : 'restored';
-  };
-}
-
-function applyPurchase(
-  purchase: Promise<StoreEntitlement>,
-): Thunk<Promise<TransactionOutcome>> {
-  return async dispatch => {
-    const response = await purchase;
-    dispatch(saveEntitlement(response, { allowsDowngrade: false }));
-    return response.kind === 'none' ? 'rejected' : 'purchased';
+    try {
+      if (transaction === 'restore') {
+        const { kind } = await dispatch(applyQuery(billing.restore()));
+        return kind === 'none' ? 'nothing-to-restore' : 'restored';
+      }
+      const response = await billing.purchase(transaction);
+      dispatch(saveEntitlement(response, { allowsDowngrade: false }));
+      const isGranted =
+        response.kind === transaction || response.kind === 'lifetime';
+      return isGranted ? 'purchased' : 'rejected';
+    } catch {
+      return 'rejected';
+    }
   };
 }
 
@@ -77,13 +84,13 @@ export function checkEntitlement(): Thunk<Promise<void>> {
       return;
     }
     const entitlementAtStart = selectEntitlement(getState());
-    const status = await waitForStore(
-      dispatch(applyQuery(billing.getEntitlement())),
-    );
-    const hasNewerResponse =
-      selectEntitlement(getState()) !== entitlementAtStart;
-    if (status !== 'completed' && !hasNewerResponse) {
-      dispatch(failEntitlementCheck());
+    try {
+      await waitForStore(dispatch(applyQuery(billing.getEntitlement())));
+    } catch {
+      // A response saved in the meantime supersedes this failure.
+      if (selectEntitlement(getState()) === entitlementAtStart) {
+        dispatch(failEntitlementCheck());
+      }
     }
   };
 }
@@ -94,10 +101,11 @@ export function loadProducts(): Thunk<Promise<void>> {
     if (billing === null || !selectIsOnline(getState())) {
       return;
     }
-    const status = await waitForStore(
-      billing.getProducts().then(products => dispatch(setProducts(products))),
-    );
-    if (status !== 'completed') {
+    try {
+      await waitForStore(
+        billing.getProducts().then(products => dispatch(setProducts(products))),
+      );
+    } catch {
       dispatch(failProductLoad());
     }
   };
@@ -105,7 +113,7 @@ export function loadProducts(): Thunk<Promise<void>> {
 
 /**
  * Does nothing while offline or while another transaction is pending. A response
- * that arrives after the timeout is still saved, and replaces the outcome.
+ * that arrives after the timeout is still saved.
  */
 export function runTransaction(transaction: Transaction): Thunk<Promise<void>> {
   return async (dispatch, getState, { devices: { billing } }) => {
@@ -113,19 +121,13 @@ export function runTransaction(transaction: Transaction): Thunk<Promise<void>> {
     if (billing === null || !isOnline || pendingTransaction !== null) {
       return;
     }
-    dispatch(setPendingTransaction(transaction));
-    dispatch(setTransactionOutcome(null));
-    const request = dispatch(
-      transaction === 'restore'
-        ? applyRestore(billing.restore())
-        : applyPurchase(billing.purchase(transaction)),
-    );
-    const status = await waitForStore(
-      request.then(outcome => dispatch(setTransactionOutcome(outcome))),
-    );
-    if (status !== 'completed') {
-      dispatch(setTransactionOutcome(status));
+    dispatch(beginTransaction(transaction));
+    const request = dispatch(sendTransaction(billing, transaction));
+    try {
+      dispatch(endTransaction(await waitForStore(request)));
+    } catch {
+      dispatch(endTransaction('timeout'));
+      dispatch(reportLateOutcome(await request));
     }
-    dispatch(setPendingTransaction(null));
   };
 }

@@ -28,20 +28,24 @@ export default function PinForm({
 }: PinFormProps) {
   const { t } = useTranslation();
   const fieldRef = useRef<OtpInputRef>(null);
-  const [pin, setPin] = useState('');
+  // A ref, so that a tap queued before the field was cleared cannot resubmit it.
+  const pinRef = useRef('');
+  const [isEmpty, setIsEmpty] = useState(true);
   const [lengthError, setLengthError] = useState<string>();
 
   const [submitPin, isSubmitting] = useSingleFlight(async () => {
-    if (pin.length < PIN_LENGTH_RANGE.min) {
+    const pin = pinRef.current;
+    if (pin.length >= PIN_LENGTH_RANGE.min) {
+      await onSubmit(pin);
+      fieldRef.current?.setValue('');
+    } else if (pin !== '') {
       setLengthError(t('pin.lengthError', PIN_LENGTH_RANGE));
-      return;
     }
-    await onSubmit(pin);
-    fieldRef.current?.setValue('');
   });
 
-  function handleChange(nextPin: string) {
-    setPin(nextPin);
+  function handleChange(pin: string) {
+    pinRef.current = pin;
+    setIsEmpty(pin === '');
     setLengthError(undefined);
   }
 
@@ -50,14 +54,14 @@ export default function PinForm({
       <PinField
         ref={fieldRef}
         label={label}
-        error={lengthError ?? (pin === '' ? error : undefined)}
+        error={lengthError ?? (isEmpty ? error : undefined)}
         onChange={handleChange}
         onSubmit={submitPin}
       />
       <PillButton
         label={submitLabel}
         variant={submitVariant}
-        isDisabled={pin === ''}
+        isDisabled={isEmpty}
         isBusy={isSubmitting}
         onPress={submitPin}
       />

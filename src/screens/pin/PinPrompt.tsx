@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
 import { usePinLockout, type PinCheckResult } from '../../hooks/usePin';
@@ -20,12 +20,21 @@ export default function PinPrompt({
   const { remainingAttemptCount, lockoutSecondsLeft } = usePinLockout();
   const [result, setResult] = useState<PinCheckResult | null>(null);
 
-  const notifyAccepted = useEffectEvent(onAccepted);
+  const isMountedRef = useRef(false);
   useEffect(() => {
-    if (result === 'accepted') {
-      notifyAccepted();
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  async function handleSubmit(pin: string) {
+    const nextResult = await checkPin(pin);
+    setResult(nextResult);
+    if (nextResult === 'accepted' && isMountedRef.current) {
+      onAccepted();
     }
-  }, [result]);
+  }
 
   function getError(): string | undefined {
     if (result === 'incorrect') {
@@ -44,11 +53,5 @@ export default function PinPrompt({
       />
     );
   }
-  return (
-    <PinForm
-      {...labels}
-      error={getError()}
-      onSubmit={async pin => setResult(await checkPin(pin))}
-    />
-  );
+  return <PinForm {...labels} error={getError()} onSubmit={handleSubmit} />;
 }

@@ -7,6 +7,7 @@ import {
   useSettingsActions,
   type RecordCounts,
 } from '../../hooks/useSettingsActions';
+import { useStorageStatus } from '../../hooks/useStorageStatus';
 import GuardedDeleteDialog from '../pin/GuardedDeleteDialog';
 import { formatRecordCounts } from './format-record-counts';
 import {
@@ -24,14 +25,16 @@ export default function SaveFooter() {
   const [expiringCounts, setExpiringCounts] = useState<RecordCounts | null>(
     null,
   );
-  const [hasSaved, setHasSaved] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { hasSaveFailed } = useStorageStatus();
+  const isSaved = hasSubmitted && !hasSaveFailed && !formState.isDirty;
 
   function saveForm() {
     const settings = toVenueSettings(getValues());
     saveVenueSettings(settings);
     reset(toSettingsFormValues(settings));
     setExpiringCounts(null);
-    setHasSaved(true);
+    setHasSubmitted(true);
   }
 
   function requestSave(values: SettingsFormValues) {
@@ -49,11 +52,7 @@ export default function SaveFooter() {
   return (
     <ActionFooter>
       <PillButton
-        label={
-          hasSaved && !formState.isDirty
-            ? t('settings.saved')
-            : t('common.save')
-        }
+        label={isSaved ? t('settings.saved') : t('common.save')}
         isDisabled={!formState.isDirty}
         onPress={handleSubmit(requestSave)}
       />

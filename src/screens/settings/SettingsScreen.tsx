@@ -1,11 +1,6 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, ScreenFrame, TitleBar } from '../../components';
+import { ScreenFrame, TitleBar, UnsavedChangesGuard } from '../../components';
 import { useSettings } from '../../hooks/useSettings';
 import { useSettingsLock } from '../../hooks/useSettingsLock';
 import type { ScreenProps } from '../../types';
@@ -21,12 +16,6 @@ export default function SettingsScreen({
   const { isLocked, unlockSettings } = useSettingsLock();
   // The form lives above the lock, so unsaved edits survive a relock.
   const form = useForm({ defaultValues: toSettingsFormValues(settings) });
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
-  usePreventRemove(form.formState.isDirty, ({ data }) =>
-    setBlockedAction(data.action),
-  );
 
   return (
     <ScreenFrame>
@@ -41,17 +30,13 @@ export default function SettingsScreen({
           <UnlockedSettings />
         )}
       </FormProvider>
-      {blockedAction !== null && (
-        <ConfirmDialog
-          icon="review"
-          title={t('settings.discard.title')}
-          message={t('settings.discard.message')}
-          confirmLabel={t('settings.discard.confirm')}
-          cancelLabel={t('settings.discard.cancel')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
+      <UnsavedChangesGuard
+        hasUnsavedChanges={form.formState.isDirty}
+        title={t('settings.discard.title')}
+        message={t('settings.discard.message')}
+        confirmLabel={t('settings.discard.confirm')}
+        cancelLabel={t('settings.discard.cancel')}
+      />
     </ScreenFrame>
   );
 }
