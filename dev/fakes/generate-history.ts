@@ -9,7 +9,7 @@ interface HistoryOptions {
 /** Returns an integer from 0 to `limit` - 1. */
 type RandomSource = (limit: number) => number;
 
-const SCANS_PER_NIGHT = 600;
+export const SCANS_PER_NIGHT = 600;
 const SCAN_INTERVAL_MS = 30_000;
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SEED = 20_270_109;

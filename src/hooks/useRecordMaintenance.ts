@@ -1,17 +1,22 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { retrySave } from '../redux/reducers/storageStatusReducer';
+import { selectStorageStatus } from '../redux/selectors/storageStatusSelectors';
 import { purgeExpiredRecords } from '../redux/thunks/purgeThunks';
 import { flushPendingWrites } from '../redux/thunks/storageThunks';
-import { useStoreDispatch } from './useStore';
+import { useStoreDispatch, useStoreSelector } from './useStore';
 
 const PURGE_INTERVAL_MS = 60 * 60 * 1000;
+const RETRY_INTERVAL_MS = 2000;
 
 /**
  * Purges expired records hourly and on return to the foreground. Saves on leaving
- * the foreground, where timers stop and the app may be killed.
+ * the foreground, where timers stop and the app may be killed. Retries a failed
+ * save until it succeeds.
  */
 export function useRecordMaintenance(): void {
   const dispatch = useStoreDispatch();
+  const { hasSaveFailed } = useStoreSelector(selectStorageStatus);
 
   useEffect(() => {
     const timer = setInterval(
@@ -28,4 +33,11 @@ export function useRecordMaintenance(): void {
       subscription.remove();
     };
   }, [dispatch]);
+
+  useEffect(() => {
+    if (hasSaveFailed) {
+      const timer = setInterval(() => dispatch(retrySave()), RETRY_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }
+  }, [dispatch, hasSaveFailed]);
 }

@@ -1,4 +1,4 @@
-import { createAction, type Action } from '@reduxjs/toolkit';
+import { createAction, createNextState, type Action } from '@reduxjs/toolkit';
 import type { LoadedData } from '../../services/storage/database';
 import { groupScansByDay } from '../../services/storage/scan-days';
 import type { RootState } from './rootReducer';
@@ -8,7 +8,7 @@ type LoadResult = LoadedData & { isPinSet: boolean };
 export const completeLoad = createAction<LoadResult>('load/completeLoad');
 export const failLoad = createAction<{ isPinSet: boolean }>('load/failLoad');
 
-/** `state` holds records already if the load finished after its timeout. */
+/** After a late load, `state` may already hold records and a newer entitlement. */
 function mergeLoadResult(
   state: RootState,
   { values, unreadableValueNames, records, isPinSet }: LoadResult,
@@ -21,7 +21,11 @@ function mergeLoadResult(
     settings: areSettingsLost
       ? { ...state.settings, retentionDays: null }
       : (values.settings ?? state.settings),
-    entitlement: values.entitlement ?? state.entitlement,
+    entitlement:
+      state.entitlement.checkedAt === null
+        ? (values.entitlement ?? state.entitlement)
+        : state.entitlement,
+    // The keychain decides, since a kill can separate its write from ours.
     pin: { ...(values.pin ?? state.pin), isPinSet },
     scans:
       state.scans.length === 0
@@ -49,11 +53,11 @@ export default function loadReducer(
     return mergeLoadResult(state, action.payload);
   }
   if (failLoad.match(action)) {
-    return {
-      ...state,
-      pin: { ...state.pin, isPinSet: action.payload.isPinSet },
-      storageStatus: { ...state.storageStatus, hasMainLoadFailed: true },
-    };
+    // A repeated failure must return the same state, or it would trigger a save.
+    return createNextState(state, draft => {
+      draft.pin.isPinSet = action.payload.isPinSet;
+      draft.storageStatus.hasMainLoadFailed = true;
+    });
   }
   return state;
 }

@@ -9,12 +9,15 @@ interface StorageStatusState {
   /** Days with records that failed to load. Removing a day erases those records. */
   unreadableDays: CalendarDate[];
   hasSaveFailed: boolean;
+  /** redux-persist saves only after a state change, so a retry increments this. */
+  retryCount: number;
 }
 
 const initialState: StorageStatusState = {
   hasMainLoadFailed: false,
   unreadableDays: [],
   hasSaveFailed: false,
+  retryCount: 0,
 };
 
 const storageStatusSlice = createSlice({
@@ -23,6 +26,9 @@ const storageStatusSlice = createSlice({
   reducers: {
     setSaveFailed(status, action: PayloadAction<boolean>) {
       status.hasSaveFailed = action.payload;
+    },
+    retrySave(status) {
+      status.retryCount += 1;
     },
   },
   extraReducers: builder =>
@@ -37,5 +43,5 @@ const storageStatusSlice = createSlice({
       }),
 });
 
-export const { setSaveFailed } = storageStatusSlice.actions;
+export const { retrySave, setSaveFailed } = storageStatusSlice.actions;
 export default storageStatusSlice.reducer;

@@ -1,13 +1,13 @@
-import { configureStore, type Action, type Store } from '@reduxjs/toolkit';
+import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import type { Devices } from '../../services/devices';
 import { createDocumentHasher } from '../../services/secrets/document-hasher';
 import rootReducer from '../reducers/rootReducer';
 import { createStorageEngine } from './storageEngine';
-import type { RootState, StoreDispatch, ThunkDependencies } from './storeTypes';
+import type { RootStore, ThunkDependencies } from './storeTypes';
 
 interface PersistedStore {
-  store: Store<RootState> & { dispatch: StoreDispatch };
+  store: RootStore;
   persistor: Persistor;
 }
 
@@ -23,9 +23,7 @@ export function createStore(devices: Devices): PersistedStore {
   const reducer = persistReducer(
     {
       key: 'root',
-      storage: createStorageEngine(devices, hasher, (action: Action) =>
-        store.dispatch(action),
-      ),
+      storage: createStorageEngine(devices, hasher, () => store),
       whitelist: [
         'settings',
         'entitlement',
@@ -34,13 +32,15 @@ export function createStore(devices: Devices): PersistedStore {
         'incidents',
         'storageStatus',
       ],
+      // The engine compares slices by reference and serializes only changed records.
       serialize: false,
       throttle: SAVE_DELAY_MS,
+      // The engine has its own load timeout.
       timeout: 0,
     },
     rootReducer,
   );
-  const store: PersistedStore['store'] = configureStore({
+  const store: RootStore = configureStore({
     reducer,
     devTools: false,
     middleware: getDefaultMiddleware =>

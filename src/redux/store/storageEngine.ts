@@ -2,69 +2,117 @@ import type { Storage as PersistStorage } from 'redux-persist';
 import type { Devices } from '../../services/devices';
 import type { DocumentHasher } from '../../services/secrets/document-hasher';
 import { openDatabase, type Database } from '../../services/storage/database';
-import {
-  loadEncryptionKey,
-  MAIN_STORE_ID,
-} from '../../services/storage/encryption-key';
+import { loadEncryptionKey } from '../../services/storage/encryption-key';
+import { hasMainStore } from '../../services/storage/main-store';
 import { completeLoad, failLoad } from '../reducers/loadReducer';
 import { setSaveFailed } from '../reducers/storageStatusReducer';
 import { purgeExpiredRecords } from '../thunks/purgeThunks';
 import { recordFirstLaunch } from '../thunks/storageThunks';
-import type { RootState, StoreDispatch } from './storeTypes';
+import type { RootState, RootStore } from './storeTypes';
 
 const LOAD_TIMEOUT_MS = 5000;
-const RETRY_INTERVAL_MS = 2000;
 
+/** Returns false if a write failed. */
+function saveState(database: Database, state: RootState): boolean {
+  return database.saveData(state, {
+    scanDays: state.scans,
+    incidents: state.incidents.records,
+    unreadableDays: state.storageStatus.unreadableDays,
+  });
+}
+
+/**
+ * The redux-persist storage engine. It passes loaded data to the store in an
+ * action, not through `getItem`, because a load can finish after the gate opens.
+ * `getStore` is a function because the store is created after its engine.
+ */
 export function createStorageEngine(
-  devices: Devices,
+  { storage, secrets, clock }: Devices,
   hasher: DocumentHasher,
-  dispatch: StoreDispatch,
+  getStore: () => RootStore,
 ): PersistStorage {
-  const { storage, secrets } = devices;
+  /** Null until a load succeeds, so a failed load can overwrite nothing. */
   let database: Database | null = null;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isLoading = false;
 
-  async function loadState(): Promise<boolean> {
+  async function hasPinHash(): Promise<boolean> {
+    return (await secrets.getSecret('pin-hash')) !== null;
+  }
+
+  async function loadState(): Promise<void> {
+    const { dispatch, getState } = getStore();
+    const encryptionKey = await loadEncryptionKey(storage, secrets);
+    const [isPinSet] = await Promise.all([
+      hasPinHash().catch(() => true),
+      hasher.loadHashKey(),
+    ]);
+    const openedDatabase = openDatabase(
+      storage,
+      encryptionKey,
+      clock.getTime(),
+    );
+    dispatch(completeLoad({ ...openedDatabase.loadData(), isPinSet }));
+    database = openedDatabase;
+
+    dispatch(purgeExpiredRecords());
+    dispatch(recordFirstLaunch());
+    saveState(database, getState());
+  }
+
+  function continueWithoutStoredData(pin: { isPinSet: boolean }): void {
+    getStore().dispatch(failLoad(pin));
+    getStore().dispatch(recordFirstLaunch());
+  }
+
+  /** True unless the install is fresh or the keychain is known to hold no PIN. */
+  async function mayHavePin(): Promise<boolean> {
     try {
-      const encryptionKey = await loadEncryptionKey(storage, secrets);
-      const isPinSet = (await secrets.getSecret('pin-hash')) !== null;
-      await hasher.loadHashKey();
-      database = openDatabase(devices, encryptionKey);
-      dispatch(completeLoad({ ...database.loadedData, isPinSet }));
-      dispatch(purgeExpiredRecords());
-      return true;
+      return hasMainStore(storage) && (await hasPinHash());
     } catch {
-      return false;
+      return true;
     }
   }
 
-  function saveState(state: RootState): void {
-    clearTimeout(retryTimer);
-    const isSaved = database?.saveData(state, {
-      scanDays: state.scans,
-      incidents: state.incidents.records,
-      unreadableDays: state.storageStatus.unreadableDays,
-    });
-    Promise.resolve().then(() => dispatch(setSaveFailed(!isSaved)));
-    if (isSaved === false) {
-      retryTimer = setTimeout(() => saveState(state), RETRY_INTERVAL_MS);
+  async function attemptLoad(): Promise<void> {
+    // Concurrent attempts on a fresh install would create two different keys.
+    if (isLoading) {
+      return;
     }
+    isLoading = true;
+    try {
+      await loadState();
+    } catch {
+      continueWithoutStoredData({ isPinSet: await mayHavePin() });
+    }
+    isLoading = false;
   }
 
   return {
-    async getItem() {
-      const isLoaded = await new Promise<boolean>(resolve => {
-        const timer = setTimeout(() => resolve(false), LOAD_TIMEOUT_MS);
-        loadState()
-          .then(resolve)
-          .finally(() => clearTimeout(timer));
-      });
-      if (!isLoaded) {
-        dispatch(failLoad({ isPinSet: storage.hasStore(MAIN_STORE_ID) }));
+    getItem: () =>
+      new Promise<void>(openGate => {
+        const timer = setTimeout(() => {
+          continueWithoutStoredData({ isPinSet: true });
+          openGate();
+        }, LOAD_TIMEOUT_MS);
+        attemptLoad().then(() => {
+          clearTimeout(timer);
+          openGate();
+        });
+      }),
+
+    async setItem(_key, state: RootState) {
+      const isSaved = database !== null && saveState(database, state);
+      // A flush calls `setItem` from inside the reducer, where dispatching throws.
+      await Promise.resolve();
+      getStore().dispatch(setSaveFailed(!isSaved));
+      if (database === null) {
+        attemptLoad();
       }
-      dispatch(recordFirstLaunch());
     },
-    setItem: async (_key, state: RootState) => saveState(state),
-    removeItem: () => Promise.reject(new Error('Use purgeAllRecords.')),
+
+    removeItem: () =>
+      Promise.reject(
+        new Error('persistor.purge is unsupported. Dispatch purgeAllRecords.'),
+      ),
   };
 }

@@ -1,4 +1,9 @@
-import type { Action, ThunkAction, ThunkDispatch } from '@reduxjs/toolkit';
+import type {
+  Action,
+  Store,
+  ThunkAction,
+  ThunkDispatch,
+} from '@reduxjs/toolkit';
 import type { Devices } from '../../services/devices';
 import type { DocumentHasher } from '../../services/secrets/document-hasher';
 import type { RootState } from '../reducers/rootReducer';
@@ -11,6 +16,8 @@ export interface ThunkDependencies {
 }
 
 export type StoreDispatch = ThunkDispatch<RootState, ThunkDependencies, Action>;
+
+export type RootStore = Store<RootState> & { dispatch: StoreDispatch };
 
 export type Thunk<Result = void> = ThunkAction<
   Result,

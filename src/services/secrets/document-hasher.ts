@@ -2,7 +2,7 @@ import { generateRandomKey } from './random-key';
 import type { Secrets } from './secrets-port';
 
 export interface DocumentHasher {
-  /** Reads the per-install key from the keychain, or creates it there. */
+  /** Reads the per-install key from the keychain, or creates it there. Never rejects. */
   loadHashKey(): Promise<void>;
   /** Resolves to null without a `documentNumber` or a key. Never rejects. */
   hashDocumentNumber(
@@ -11,17 +11,23 @@ export interface DocumentHasher {
   ): Promise<string | null>;
 }
 
+async function getOrCreateHashKey(secrets: Secrets): Promise<string> {
+  const storedKey = await secrets.getSecret('document-hash-key');
+  if (storedKey !== null) {
+    return storedKey;
+  }
+  const newKey = generateRandomKey(secrets);
+  await secrets.setSecret('document-hash-key', newKey);
+  return newKey;
+}
+
+/** Hashes only serve the repeat notice, so a failure here must not block a verdict. */
 export function createDocumentHasher(secrets: Secrets): DocumentHasher {
   let hashKey: string | null = null;
 
   return {
     async loadHashKey() {
-      hashKey = await secrets.getSecret('document-hash-key');
-      if (hashKey === null) {
-        const newKey = generateRandomKey(secrets);
-        await secrets.setSecret('document-hash-key', newKey);
-        hashKey = newKey;
-      }
+      hashKey = await getOrCreateHashKey(secrets).catch(() => null);
     },
 
     async hashDocumentNumber(issuer, documentNumber) {
@@ -33,7 +39,6 @@ export function createDocumentHasher(secrets: Secrets): DocumentHasher {
           JSON.stringify([hashKey, issuer, documentNumber]),
         );
       } catch {
-        // The hash only feeds the repeat notice; the verdict must still show.
         return null;
       }
     },

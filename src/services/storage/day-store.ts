@@ -1,114 +1,153 @@
 import type { CalendarDate } from '../../types';
+import { getSegmentIds, type DayIndex } from './day-index';
 import type { KeyValueStore, Storage } from './storage-port';
+
+export interface StorageContext {
+  storage: Storage;
+  mainStore: KeyValueStore;
+  dayIndex: DayIndex;
+  encryptionKey: string;
+}
 
 /**
  * The values of one UTC day. They normally occupy one store, called a segment.
- * MMKV leaves a deleted value in its file, so erasing copies the other values to
- * a second segment and then deletes the first.
+ * A method that throws or is interrupted loses no value and can be called again.
  */
 export interface DayStore {
   /** Opens the day's segments and returns the values of the readable ones. */
   loadValues(): Map<string, string>;
   hasUnreadableSegment(): boolean;
-  hasSegment(): boolean;
   setValue(key: string, value: string): void;
-  eraseValues(keys: string[]): void;
+  /**
+   * MMKV leaves a deleted value in its file, so this copies the other values to a
+   * new segment and then deletes the old one.
+   */
+  eraseValues(keys: Set<string>): void;
   eraseUnreadableSegments(): void;
+  /** Removes the day from the index if it has no segment. */
+  pruneIndex(): void;
 }
 
-// One segment in use, one to copy to, and one that may be unreadable.
-const SEGMENT_SUFFIXES = ['a', 'b', 'c'];
-
-export function getSegmentIds(day: CalendarDate): string[] {
-  return SEGMENT_SUFFIXES.map(suffix => `records-${day}-${suffix}`);
+interface Segment {
+  id: string;
+  store: KeyValueStore;
 }
 
-function readEntries(segment: KeyValueStore): [string, string][] {
-  return segment.getKeys().map(key => [key, segment.getValue(key) ?? '']);
+type Entry = [key: string, value: string];
+
+// Holds the id of a segment while it is being created. If a kill leaves that
+// segment empty, the next load does not mistake it for a damaged one.
+const NEW_SEGMENT_KEY = 'new-segment';
+
+function readEntries(store: KeyValueStore): Entry[] {
+  return store.getKeys().map(key => [key, store.getValue(key) ?? '']);
+}
+
+function writeEntries(store: KeyValueStore, entries: Entry[]): void {
+  entries.forEach(([key, value]) => store.setValue(key, value));
 }
 
 export function createDayStore(
-  storage: Storage,
-  encryptionKey: string,
+  { storage, mainStore, dayIndex, encryptionKey }: StorageContext,
   day: CalendarDate,
 ): DayStore {
-  const segmentIds = getSegmentIds(day);
-  const openSegments = new Map<string, KeyValueStore>();
+  const segments: Segment[] = [];
   const unreadableIds = new Set<string>();
 
-  function createSegment(): KeyValueStore {
-    const id = segmentIds.find(
-      candidate =>
-        !openSegments.has(candidate) && !unreadableIds.has(candidate),
-    );
+  function getExistingIds(): string[] {
+    return getSegmentIds(day).filter(id => storage.hasStore(id));
+  }
+
+  function createSegment(entries: Entry[]): void {
+    const id = getSegmentIds(day).find(other => !storage.hasStore(other));
     if (id === undefined) {
       throw new Error(`No segment id is free for day ${day}.`);
     }
-    const segment = storage.openStore(id, encryptionKey);
-    openSegments.set(id, segment);
-    return segment;
+    dayIndex.addDay(day);
+    mainStore.setValue(NEW_SEGMENT_KEY, id);
+    const segment = { id, store: storage.openStore(id, encryptionKey) };
+    segments.push(segment);
+    try {
+      writeEntries(segment.store, entries);
+      mainStore.setValue(NEW_SEGMENT_KEY, '');
+    } catch (error) {
+      deleteSegment(segment);
+      throw error;
+    }
+  }
+
+  function deleteSegment(segment: Segment): void {
+    storage.deleteStore(segment.id);
+    segments.splice(segments.indexOf(segment), 1);
+  }
+
+  /** Leaves at most one readable segment. An interrupted erase leaves two. */
+  function mergeSegments(): Segment | undefined {
+    const [target, ...sources] = segments;
+    for (const source of sources) {
+      writeEntries(target.store, readEntries(source.store));
+      deleteSegment(source);
+    }
+    return target;
+  }
+
+  function loadSegment(id: string): Entry[] {
+    try {
+      const store = storage.openStore(id, encryptionKey);
+      const entries = readEntries(store);
+      if (entries.length > 0) {
+        segments.push({ id, store });
+      } else if (mainStore.getValue(NEW_SEGMENT_KEY) === id) {
+        storage.deleteStore(id);
+      } else {
+        // MMKV reports a damaged or inaccessible file as an empty store.
+        unreadableIds.add(id);
+      }
+      return entries;
+    } catch {
+      unreadableIds.add(id);
+      return [];
+    }
   }
 
   return {
-    loadValues() {
-      const values = new Map<string, string>();
-      for (const id of segmentIds.filter(each => storage.hasStore(each))) {
-        try {
-          const segment = storage.openStore(id, encryptionKey);
-          readEntries(segment).forEach(([key, value]) =>
-            values.set(key, value),
-          );
-          openSegments.set(id, segment);
-        } catch {
-          unreadableIds.add(id);
-        }
-      }
-      return values;
-    },
+    loadValues: () => new Map(getExistingIds().flatMap(loadSegment)),
 
     hasUnreadableSegment: () => unreadableIds.size > 0,
 
-    hasSegment: () => segmentIds.some(id => storage.hasStore(id)),
-
     setValue(key, value) {
-      if (openSegments.size === 0) {
-        createSegment();
+      const segment = mergeSegments();
+      if (segment === undefined) {
+        createSegment([[key, value]]);
+      } else {
+        segment.store.setValue(key, value);
       }
-      // An interrupted erase leaves two segments, which must not disagree.
-      openSegments.forEach(segment => segment.setValue(key, value));
     },
 
     eraseValues(keys) {
-      const erasedKeys = new Set(keys);
-      const segments = [...openSegments.values()];
-      const keptValues = new Map(
-        segments.flatMap(readEntries).filter(([key]) => !erasedKeys.has(key)),
+      const segment = mergeSegments();
+      if (segment === undefined) {
+        return;
+      }
+      const keptEntries = readEntries(segment.store).filter(
+        ([key]) => !keys.has(key),
       );
-
-      let target: KeyValueStore | undefined;
-      if (keptValues.size > 0) {
-        // A retry continues in the segment that the failed attempt created.
-        target =
-          segments.find(
-            segment => !segment.getKeys().some(key => erasedKeys.has(key)),
-          ) ?? createSegment();
-        for (const [key, value] of keptValues) {
-          target.setValue(key, value);
-        }
+      if (keptEntries.length > 0) {
+        createSegment(keptEntries);
       }
-
-      for (const [id, segment] of openSegments) {
-        if (segment !== target) {
-          storage.deleteStore(id);
-          openSegments.delete(id);
-        }
-      }
+      deleteSegment(segment);
     },
 
     eraseUnreadableSegments() {
       for (const id of unreadableIds) {
         storage.deleteStore(id);
         unreadableIds.delete(id);
+      }
+    },
+
+    pruneIndex() {
+      if (segments.length === 0 && getExistingIds().length === 0) {
+        mainStore.deleteValue(NEW_SEGMENT_KEY);
       }
     },
   };

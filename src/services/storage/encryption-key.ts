@@ -1,8 +1,7 @@
 import { generateRandomKey } from '../secrets/random-key';
 import type { Secrets } from '../secrets/secrets-port';
+import { hasMainStore } from './main-store';
 import type { Storage } from './storage-port';
-
-export const MAIN_STORE_ID = 'main';
 
 const FINGERPRINT_LENGTH = 16;
 
@@ -39,7 +38,7 @@ export async function loadEncryptionKey(
   if (key !== null && storage.hasStore(await getKeyMarkerId(secrets, key))) {
     return key;
   }
-  if (storage.hasStore(MAIN_STORE_ID)) {
+  if (hasMainStore(storage)) {
     throw new Error("'storage-key' is absent or does not match the stores.");
   }
   return createEncryptionKey(storage, secrets);

@@ -1,66 +1,58 @@
-import moment from 'moment';
 import type { CalendarDate, Incident, Scan } from '../../types';
-import { createDayStore, getSegmentIds, type DayStore } from './day-store';
+import {
+  createDayStore,
+  type DayStore,
+  type StorageContext,
+} from './day-store';
 import {
   getRecordChanges,
   SCAN_KEY_PREFIX,
   type RecordChange,
   type Records,
 } from './record-changes';
-import { getUtcDay, groupScansByDay } from './scan-days';
-import type { KeyValueStore, Storage } from './storage-port';
-import { isIncident, isScan, parseStoredValue } from './stored-values';
+import { groupScansByDay } from './scan-days';
+import { isIncident, isScan, parseStoredValue } from './validators';
 
-export interface RecordStore {
-  loadedRecords: Records;
-  /** Returns false if a write failed. The next call repeats that write. */
+interface RecordStore {
+  /** Must be called once, before `saveRecords`. */
+  loadRecords(): Records;
+  /** Writes what changed. Returns false if a write failed; the next call repeats it. */
   saveRecords(records: Records): boolean;
 }
 
-type DayChanges = Map<string, RecordChange['record']>;
+type RecordsByKey = Map<string, RecordChange['record']>;
 
-// `Storage` cannot list its stores, so the main store has a key for each day.
-const DAY_KEY_PREFIX = 'day:';
-const INDEX_REBUILD_DAY_COUNT = 5 * 365;
-
-/** Finds the days on disk again after the main store has lost its contents. */
-export function rebuildDayIndex(
-  storage: Storage,
-  mainStore: KeyValueStore,
-  nowMs: number,
-): void {
-  const date = moment.utc(nowMs);
-  for (let count = 0; count < INDEX_REBUILD_DAY_COUNT; count += 1) {
-    const day = getUtcDay(date.toISOString());
-    if (getSegmentIds(day).some(id => storage.hasStore(id))) {
-      mainStore.setValue(DAY_KEY_PREFIX + day, day);
-    }
-    date.subtract(1, 'day');
-  }
-}
-
-export function openRecordStore(
-  storage: Storage,
-  mainStore: KeyValueStore,
-  encryptionKey: string,
-): RecordStore {
+export function createRecordStore(context: StorageContext): RecordStore {
   const dayStores = new Map<CalendarDate, DayStore>();
   const unreadableKeysByDay = new Map<CalendarDate, string[]>();
-  const pendingChanges = new Map<CalendarDate, DayChanges>();
-  let latestRecords = loadRecords();
+  const pendingChanges = new Map<CalendarDate, RecordsByKey>();
+  let previousRecords: Records = {
+    scanDays: [],
+    incidents: [],
+    unreadableDays: [],
+  };
+
+  function getDayStore(day: CalendarDate): DayStore {
+    const dayStore = dayStores.get(day) ?? createDayStore(context, day);
+    dayStores.set(day, dayStore);
+    return dayStore;
+  }
+
+  function getPendingChanges(day: CalendarDate): RecordsByKey {
+    const changes: RecordsByKey = pendingChanges.get(day) ?? new Map();
+    pendingChanges.set(day, changes);
+    return changes;
+  }
 
   function loadRecords(): Records {
     const scans: Scan[] = [];
     const incidents: Incident[] = [];
-    const days = mainStore
-      .getKeys()
-      .filter(key => key.startsWith(DAY_KEY_PREFIX))
-      .map(key => key.slice(DAY_KEY_PREFIX.length));
 
-    for (const day of days) {
-      const dayStore = createDayStore(storage, encryptionKey, day);
+    for (const day of context.dayIndex.getDays()) {
+      const dayStore = getDayStore(day);
+      const values = dayStore.loadValues();
       const unreadableKeys: string[] = [];
-      dayStore.loadValues().forEach((json, key) => {
+      values.forEach((json, key) => {
         const record = key.startsWith(SCAN_KEY_PREFIX)
           ? parseStoredValue(json, isScan)
           : parseStoredValue(json, isIncident);
@@ -72,27 +64,24 @@ export function openRecordStore(
           incidents.push(record);
         }
       });
-      dayStores.set(day, dayStore);
       if (unreadableKeys.length > 0 || dayStore.hasUnreadableSegment()) {
         unreadableKeysByDay.set(day, unreadableKeys);
+      } else if (values.size === 0) {
+        // A kill left the day in the index. The first save removes it.
+        pendingChanges.set(day, new Map());
       }
     }
 
-    return {
+    previousRecords = {
       scanDays: groupScansByDay(scans),
       incidents,
       unreadableDays: [...unreadableKeysByDay.keys()],
     };
-  }
-
-  function getPendingChanges(day: CalendarDate): DayChanges {
-    const changes: DayChanges = pendingChanges.get(day) ?? new Map();
-    pendingChanges.set(day, changes);
-    return changes;
+    return previousRecords;
   }
 
   function queueChanges(records: Records): void {
-    for (const change of getRecordChanges(latestRecords, records)) {
+    for (const change of getRecordChanges(previousRecords, records)) {
       getPendingChanges(change.day).set(change.key, change.record);
     }
     for (const [day, keys] of unreadableKeysByDay) {
@@ -102,43 +91,29 @@ export function openRecordStore(
         unreadableKeysByDay.delete(day);
       }
     }
-    latestRecords = records;
+    previousRecords = records;
   }
 
-  // A day enters the index before its first segment exists and leaves it after
-  // its last one is deleted, so a kill never leaves a segment unlisted.
-  function addDay(day: CalendarDate): DayStore {
-    mainStore.setValue(DAY_KEY_PREFIX + day, day);
-    const dayStore = createDayStore(storage, encryptionKey, day);
-    dayStores.set(day, dayStore);
-    return dayStore;
-  }
-
-  function writeDay(day: CalendarDate, changes: DayChanges): void {
-    const dayStore = dayStores.get(day) ?? addDay(day);
+  function writeDay(day: CalendarDate, changes: RecordsByKey): void {
+    const dayStore = getDayStore(day);
     if (!unreadableKeysByDay.has(day)) {
       dayStore.eraseUnreadableSegments();
     }
-    const erasedKeys: string[] = [];
     for (const [key, record] of changes) {
-      if (record === null) {
-        erasedKeys.push(key);
-      } else {
+      if (record !== null) {
         dayStore.setValue(key, JSON.stringify(record));
         changes.delete(key);
       }
     }
-    if (erasedKeys.length > 0) {
-      dayStore.eraseValues(erasedKeys);
+    // Only deletions remain in `changes`.
+    if (changes.size > 0) {
+      dayStore.eraseValues(new Set(changes.keys()));
     }
-    if (!dayStore.hasSegment()) {
-      mainStore.deleteValue(DAY_KEY_PREFIX + day);
-      dayStores.delete(day);
-    }
+    dayStore.pruneIndex();
   }
 
   return {
-    loadedRecords: latestRecords,
+    loadRecords,
 
     saveRecords(records) {
       queueChanges(records);

@@ -1,5 +1,6 @@
 import { MIN_AGE_RANGE, RETENTION_DAYS_RANGE } from '../../constants';
 import type {
+  CalendarDate,
   Entitlement,
   Flag,
   Incident,
@@ -17,6 +18,7 @@ export interface StoredPin {
 type Validator = (value: unknown) => boolean;
 export type TypeGuard<Value> = (value: unknown) => value is Value;
 
+const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 const ISO_DATE_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
 const isString: Validator = value => typeof value === 'string';
@@ -95,6 +97,10 @@ export const isStoredPin = createTypeGuard<StoredPin>({
   failedAttemptCount: Number.isInteger,
   lockedUntil: allowNull(isDateTime),
 });
+
+export function isDayList(value: unknown): value is CalendarDate[] {
+  return Array.isArray(value) && value.every(day => ISO_DATE.test(day));
+}
 
 /** Returns undefined if `json` is malformed or fails `isValid`. */
 export function parseStoredValue<Value>(
