@@ -1,13 +1,22 @@
 // Reads one JSON request per line from stdin and prints one JSON response per
 // request. docs/verdict-rules.md describes the format.
-import { createInterface } from 'node:readline';
 import { parseRequest } from './parse-request';
 import { replayRequest } from './replay-request';
 
+/** Splits at LF only, since a JSON string may hold other line terminators. */
+async function* readInputLines(): AsyncGenerator<string> {
+  let partialLine = '';
+  for await (const chunk of process.stdin.setEncoding('utf8')) {
+    const lines = `${partialLine}${chunk}`.split('\n');
+    partialLine = lines.pop() ?? '';
+    yield* lines;
+  }
+  yield partialLine;
+}
+
 async function main(): Promise<void> {
-  const lines = createInterface({ input: process.stdin, crlfDelay: Infinity });
   let lineNumber = 0;
-  for await (const line of lines) {
+  for await (const line of readInputLines()) {
     lineNumber += 1;
     const requestText = line.trim();
     if (requestText === '') {

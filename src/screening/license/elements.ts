@@ -1,6 +1,9 @@
-import { inferSeparators, replaceSubstituteSeparators } from './separators';
+import { inferSeparators } from './infer-separators';
+import { replaceSubstituteSeparators } from './separators';
 import { extractIdentitySubfiles } from './subfiles';
 import {
+  ELEMENT_ID,
+  ID_LENGTH,
   IDENTITY_MARKER,
   PADDING,
   SEPARATOR,
@@ -28,17 +31,13 @@ type ElementId = (typeof USED_ELEMENT_IDS)[number];
 /** Each element is its id followed by its value, in payload order. */
 export type Elements = string[];
 
-const ID_LENGTH = 3;
-
 const ELEMENT_START = `(?:^|${SEPARATOR})${PADDING}*(?:${IDENTITY_MARKER} *)?`;
+const USED_ID = `D(?:${USED_ELEMENT_IDS.map(id => id.slice(1)).join('|')})`;
+const UNPADDED_VALUE = `[^${SEPARATOR_CHARACTERS}]*(?<!${PADDING})`;
+// Starts with the literal D and looks behind for the element's start, because
+// Hermes tries the first term of a pattern at every character.
 const ELEMENT = new RegExp(
-  [
-    `(?:${USED_ELEMENT_IDS.join('|')})`,
-    // Checked after the id, so that it does not run at every character.
-    `(?<=${ELEMENT_START}.{${ID_LENGTH}})`,
-    // The value, without trailing padding.
-    `[^${SEPARATOR_CHARACTERS}]*(?<!${PADDING})`,
-  ].join(''),
+  `${USED_ID}(?<=${ELEMENT_START}${ELEMENT_ID})${UNPADDED_VALUE}`,
   'g',
 );
 

@@ -9,9 +9,10 @@ import {
 import { findIssuer } from './issuers';
 import { readFirstName, readLastName } from './names';
 
-// Scanners alter or prefix the `@` preamble, so any short text may precede the
-// file type. The version is not read: no id in use changes meaning with it.
-const HEADER = /^[^]{0,40}?(?:ANSI|AAMVA)\W{0,4}(\d{5,6})/;
+// The IIN follows the file type, or a bare `@` preamble. Scanners alter the
+// preamble, so any short text may precede the file type. The version number is
+// not read, since no element in use changes its meaning between versions.
+const HEADER = /^(?:[^]{0,40}?(?:ANSI|AAMVA)|@)\W{0,4}(\d{5,6})/;
 const LAST_NAME_TRUNCATED = 'DDET';
 const FIRST_NAME_TRUNCATED = 'DDFT';
 const STATE_CODE = /^[A-Z]{2}$/;

@@ -23,7 +23,7 @@ const TRACK_1 = new RegExp(
 // IIN, number, `=`, YYMM expiry, CCYYMMDD birth date and the number's overflow.
 // The IIN prefixes exclude payment cards, which have a similar track.
 const TRACK_2 =
-  /(?:^|[;?\s])(636\d{3}|6044\d\d)(\w{1,20})=(\d{4})(\d{8})(\d{0,5})/;
+  /(?:^|[;?\s])(636\d{3}|6044\d\d)(\w{1,20})=(\d{4})(\d{0,8})(\d{0,5})/;
 
 // Codes that take the place of the expiry month.
 const NO_EXPIRY = 77;

@@ -6,16 +6,19 @@ const MARKED_ELEMENT = `${IDENTITY_MARKER}${GAP}D[A-Z]{2}`;
 // A directory never holds three letters in a row, and every element id does.
 const FIRST_SUBFILE = new RegExp(`${MARKED_ELEMENT}|${ELEMENT_ID}|Z[A-Z]{2}`);
 
-// Follows the subfile terminator CR, or shows its marker, as in `ZOZOA`.
+// A Z subfile follows the terminator CR, or follows any separator and repeats
+// its type, as in `ZOZOA`. Any other Z element is a stray in the current subfile.
+const Z_TYPE = 'Z[A-Z]';
+const AFTER_TERMINATOR = `(?<=\\r${PADDING}*${Z_TYPE})`;
+const AFTER_SEPARATOR = `(?<=${SEPARATOR}${PADDING}*${Z_TYPE})`;
 const Z_SUBFILE = new RegExp(
-  `\\r${PADDING}*Z[A-Z]|${SEPARATOR}${PADDING}*Z[A-Z]${GAP}Z[A-Z]{2}`,
+  `${Z_TYPE}(?:${AFTER_TERMINATOR}|${AFTER_SEPARATOR}${GAP}(?:${Z_TYPE}|$))`,
 );
 
 const TERMINATOR_THEN_IDENTITY_SUBFILE = new RegExp(`\\r\\n?${MARKED_ELEMENT}`);
 
-// Where the identity subfile starts after a leading Z subfile, most reliable first.
-const IDENTITY_SUBFILE_PATTERNS = [
-  TERMINATOR_THEN_IDENTITY_SUBFILE,
+// For a payload that lacks the CR or the marker, most reliable first.
+const UNCERTAIN_IDENTITY_SUBFILE_STARTS = [
   new RegExp(`${SEPARATOR}${PADDING}*${MARKED_ELEMENT}`),
   new RegExp(`\\r${ELEMENT_ID}`),
   new RegExp(MARKED_ELEMENT),
@@ -27,8 +30,14 @@ function sliceFromMatch(text: string, pattern: RegExp): string {
 }
 
 function skipLeadingZSubfile(body: string): string {
-  const pattern = IDENTITY_SUBFILE_PATTERNS.find(each => each.test(body));
-  return pattern ? sliceFromMatch(body, pattern) : '';
+  if (TERMINATOR_THEN_IDENTITY_SUBFILE.test(body)) {
+    return sliceFromMatch(body, TERMINATOR_THEN_IDENTITY_SUBFILE);
+  }
+  const candidates = UNCERTAIN_IDENTITY_SUBFILE_STARTS.map(pattern =>
+    sliceFromMatch(body, pattern),
+  );
+  // A candidate without the document number DAQ may be more Z text.
+  return candidates.find(candidate => candidate.includes('DAQ')) ?? '';
 }
 
 /** Finds the Z subfile that `directory` lists when the CR before it was dropped. */

@@ -13,3 +13,5 @@ export const IDENTITY_MARKER = '(?:DL|ID|EN)';
 
 /** The standard element ids of every version lie between DAA and DDZ. */
 export const ELEMENT_ID = 'D[A-D][A-Z]';
+
+export const ID_LENGTH = 3;
