@@ -34,6 +34,7 @@ export const textVariants = {
   age: createTextStyle(fonts.bold, 132 * displayScale, 1.15),
   verdict: createTextStyle(fonts.bold, 58 * displayScale, 1.2),
   title: createTextStyle(fonts.bold, 25 * textScale),
+  largeButton: createTextStyle(fonts.bold, 22 * textScale),
   button: createTextStyle(fonts.medium, 18 * textScale),
   heading: createTextStyle(fonts.bold, 16 * textScale),
   label: createTextStyle(fonts.medium, 16 * textScale),

@@ -39,7 +39,7 @@ export default function PillButton({
     >
       {isBusy && <ActivityIndicator color={palette[labelColor]} />}
       <ThemedText
-        variant={isLarge ? 'title' : 'button'}
+        variant={isLarge ? 'largeButton' : 'button'}
         color={labelColor}
         isCentered
         style={styles.label}

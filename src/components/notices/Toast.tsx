@@ -4,6 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, radii, spacing } from '../../themes';
 import ThemedText from '../texts/ThemedText';
 
+// Above the buttons at the bottom of a screen, and below a verdict banner.
+const BOTTOM_OFFSET = 190;
+
 interface ToastProps {
   message: string;
 }
@@ -17,7 +20,10 @@ export default function Toast({ message }: ToastProps) {
   }, [message]);
 
   return (
-    <View role="alert" style={[styles.toast, { top: insets.top + spacing.xs }]}>
+    <View
+      role="alert"
+      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <ThemedText variant="label" color="background">
         {message}
       </ThemedText>

@@ -27,13 +27,13 @@ export default function DisclaimerStep({ onAccept }: DisclaimerStepProps) {
         />
         <StorageNotices />
         <Disclaimer />
+      </ScrollBody>
+      <ActionFooter>
         <Checkbox
           label={t('firstLaunch.understand')}
           isChecked={isChecked}
           onChange={setIsChecked}
         />
-      </ScrollBody>
-      <ActionFooter>
         <PillButton
           label={t('firstLaunch.continue')}
           isDisabled={!isChecked}

@@ -1,37 +1,30 @@
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ReaderStatus } from '../../hooks/useDocumentReader';
 import { createStyleHook, radii, spacing } from '../../themes';
 
-const ASPECT_RATIOS = { barcode: 3, passport: 1.42, 'card-front': 1.586 };
+const ASPECT_RATIOS = { barcode: 3.5, passport: 1.42, 'card-front': 1.586 };
 
 interface AimingFrameProps {
   subject: ReaderStatus['subject'];
 }
 
+/** Centred on the preview, where the camera focuses and meters by default. */
 export default function AimingFrame({ subject }: AimingFrameProps) {
   const styles = useStyles();
-  const width = useWindowDimensions().width - 2 * spacing.lg;
   return (
-    <View style={styles.area}>
-      <View
-        style={[
-          styles.frame,
-          { width, maxHeight: width / ASPECT_RATIOS[subject] },
-        ]}
-      />
+    <View style={[StyleSheet.absoluteFill, styles.area]}>
+      <View style={[styles.frame, { aspectRatio: ASPECT_RATIOS[subject] }]} />
     </View>
   );
 }
 
 const useStyles = createStyleHook(palette => ({
   area: {
-    flex: 1,
-    alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'none',
   },
   frame: {
-    flex: 1,
     borderRadius: radii.card,
     borderWidth: 3,
     borderColor: palette.accent,

@@ -23,6 +23,7 @@ export default function CameraOverlay({
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.overlay}>
+      {readerStatus && <AimingFrame subject={readerStatus.subject} />}
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <ScrollView
           alwaysBounceVertical={false}
@@ -31,30 +32,30 @@ export default function CameraOverlay({
           {header}
         </ScrollView>
       </View>
-      <View style={styles.preview}>
-        {readerStatus && <AimingFrame subject={readerStatus.subject} />}
-      </View>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
         <ScrollView alwaysBounceVertical={false}>
           {readerStatus && (
             <ReaderPrompt key={readerStatus.subject} status={readerStatus} />
           )}
-          {footer}
         </ScrollView>
+        {footer}
       </View>
     </View>
   );
 }
 
-// With large system text the panels shrink and scroll, and the preview keeps its minimum.
+// With large system text, the status and prompt scroll and the controls stay visible.
 const useStyles = createStyleHook(palette => ({
-  overlay: { flex: 1, pointerEvents: 'box-none' },
-  header: { flexShrink: 1, backgroundColor: palette.overlay },
+  overlay: {
+    flex: 1,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  header: { maxHeight: '40%', backgroundColor: palette.overlay },
   headerContent: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  preview: { flex: 1, minHeight: 110, pointerEvents: 'none' },
-  footer: { flexShrink: 1, backgroundColor: palette.overlay },
+  footer: { maxHeight: '49%', backgroundColor: palette.overlay },
 }));
