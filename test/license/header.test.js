@@ -38,6 +38,7 @@ describe('header', () => {
       'an entry for an absent Z subfile',
       `${PREAMBLE}ANSI 636023100002DL00410100ZO01410010`,
     ],
+    ['a dropped binary directory', `${PREAMBLE}ANSI 636023030001DL`],
     ['no header at all', ''],
   ])('reads a payload with %s', (_, header) => {
     expect(readFields(header + SUBFILE)).toMatchObject(DEFAULT_FIELDS);

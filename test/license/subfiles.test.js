@@ -76,3 +76,10 @@ test('keeps a last name that resembles the Z subfile marker', () => {
   const subfile = buildSubfile('DL', buildElements({ DCS: 'ZOZOYA' }));
   expect(readFields(joinSubfiles(subfile, Z_SUBFILE)).lastName).toBe('ZOZOYA');
 });
+
+test('finds an unmarked DL subfile after a leading Z subfile', () => {
+  const payload = joinSubfiles(buildSubfile('ZO', ['ZOAY']), DL_SUBFILE);
+  expect(readFields(payload.replace('DLDAQ', 'DAQ'))).toMatchObject(
+    DEFAULT_FIELDS,
+  );
+});

@@ -26,12 +26,13 @@ const USED_ELEMENT_IDS = [
   'DDF', // first name truncation
 ] as const;
 
-type ElementId = (typeof USED_ELEMENT_IDS)[number];
+export type ElementId = (typeof USED_ELEMENT_IDS)[number];
 
 /** Each element is its id followed by its value, in payload order. */
 export type Elements = string[];
 
-const ELEMENT_START = `(?:^|${SEPARATOR})${PADDING}*(?:${IDENTITY_MARKER} *)?`;
+// Two markers are adjacent when a scanner drops the bytes of a binary directory.
+const ELEMENT_START = `(?:^|${SEPARATOR})${PADDING}*(?:${IDENTITY_MARKER} *){0,2}`;
 const USED_ID = `D(?:${USED_ELEMENT_IDS.map(id => id.slice(1)).join('|')})`;
 const UNPADDED_VALUE = `[^${SEPARATOR_CHARACTERS}]*(?<!${PADDING})`;
 // Starts with the literal D and looks behind for the element's start, because

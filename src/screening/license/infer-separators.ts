@@ -1,12 +1,17 @@
 import { ELEMENT_ID, ID_LENGTH, SEPARATOR } from './syntax';
 
 const VALUE_END = ` *(?:${ELEMENT_ID}|${SEPARATOR}|$)`;
-// An id that cannot be part of a name, given its letters or the value after it.
+// Ids that cannot be mistaken for part of a name.
 const CERTAIN_ID = [
+  // Any id before a number or a placeholder.
   `${ELEMENT_ID}(?:\\d|NONE)`,
+  // Letter sequences that do not occur in names.
   'DAQ|DC[BDFGJKMNPQST]',
+  // Truncation, compliance, sex and state, which have fixed-length values.
   `(?:DD[EFG][TNU]|DDA[FNM]|DBC[MF]|DA[JO][A-Z]{2})${VALUE_END}`,
+  // Vehicle class and name suffix.
   `DC[AU][A-Z\\d]{0,3}${VALUE_END}`,
+  // Eye and hair color.
   'DA[YZ](?:BAL|BL|BR|GR|HAZ|RED|UNK|WHI)',
 ].join('|');
 const ID_AFTER_DIGIT = `(?=${ELEMENT_ID})(?<=\\d *)`;

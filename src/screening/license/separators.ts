@@ -1,9 +1,13 @@
 const SPELLED_OUT_CONTROL = new RegExp(
   [
+    // <LF>, [CR], <0x1E>, <U+90>
     '[<[{](?:LF|CR|[FGRU]S|NUL|SOH|[SE]TX|EOT|(?:0x|U\\+)[0-9A-F]{2,4})[>\\]}]',
+    // \n, \x0d, \u001e
     '\\\\(?:[nr]|(?:x|u00)[019][0-9A-F])',
+    // %0A
     '%[01][0-9A-F]',
-    '[\\u2400-\\u241f]', // Unicode control pictures
+    // Unicode control pictures
+    '[\\u2400-\\u241f]',
   ].join('|'),
   'gi',
 );
