@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 /**
  * `closeScreen` goes back once, however often it is called. It does so after a
@@ -15,5 +15,6 @@ export function useCloseScreen() {
     }
   }, [isClosing, navigation]);
 
-  return { isClosing, closeScreen: () => setIsClosing(true) };
+  const closeScreen = useCallback(() => setIsClosing(true), []);
+  return { isClosing, closeScreen };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import uuid from 'react-native-uuid';
 import {
@@ -18,6 +18,10 @@ import {
 import { useScanById } from './useScans';
 import { useStoreDispatch, useStoreSelector } from './useStore';
 
+// Keeps the second tap of a double tap on Save from reaching the screen below,
+// where Admit and Deny are in the same position.
+const CLOSE_AFTER_SAVE_MS = 350;
+
 function toFormValues(incident: Incident): IncidentFormValues {
   const { category, notes, occurredAt, scanId } = incident;
   return { category, notes, occurredAt, scanId };
@@ -28,6 +32,7 @@ export function useIncidentForm(params: RouteParams['IncidentForm']) {
   const dispatch = useStoreDispatch();
   const { clock } = useDevices();
   const { isClosing, closeScreen } = useCloseScreen();
+  const [isSaved, setIsSaved] = useState(false);
   // One id per form, so a repeated submit updates the same incident.
   const [incidentId] = useState(() => params.incidentId ?? uuid.v4());
   const [emptyValues] = useState<IncidentFormValues>(() => ({
@@ -55,9 +60,16 @@ export function useIncidentForm(params: RouteParams['IncidentForm']) {
   const fields = useIncidentFields(control, storedIncident);
   const linkedScan = useScanById(fields.scanId.field.value);
 
+  useEffect(() => {
+    if (isSaved) {
+      const timeoutId = setTimeout(closeScreen, CLOSE_AFTER_SAVE_MS);
+      return () => clearTimeout(timeoutId);
+    }
+  }, [isSaved, closeScreen]);
+
   function saveValues(values: ValidIncidentValues) {
     const now = toIsoDateTime(clock.getTime());
-    // The store keeps a link to a scan that failed to load, but not to a deleted one.
+    // A stored link to an absent scan is kept: that scan only failed to load.
     const isLinkValid =
       linkedScan !== undefined || values.scanId === storedIncident?.scanId;
     dispatch(
@@ -69,12 +81,13 @@ export function useIncidentForm(params: RouteParams['IncidentForm']) {
         updatedAt: now,
       }),
     );
-    closeScreen();
+    setIsSaved(true);
   }
 
   return {
     fields,
-    hasUnsavedChanges: formState.isDirty && !isClosing,
+    isSaved,
+    hasUnsavedChanges: formState.isDirty && !isSaved && !isClosing,
     isSubmitRejected:
       formState.isSubmitted && Object.keys(formState.errors).length > 0,
     isIncidentMissing:

@@ -7,6 +7,7 @@ import {
   loadStoredIncidents,
   resumeAfterDays,
   selectOption,
+  submitIncidentForm,
 } from '../support/record-screens';
 import { pressControl, relaunchApp } from '../support/render-app';
 
@@ -69,7 +70,7 @@ test('"Log incident" adds a linked incident', async () => {
   await launchToDetail();
   await pressControl('Log incident');
   await selectOption('Category', 'Fake ID attempt');
-  await pressControl('Save');
+  await submitIncidentForm();
   expect(screen.getByTestId('incident-row')).toHaveTextContent(
     /Fake ID attempt/,
   );

@@ -9,6 +9,7 @@ import {
   resumeAfterDays,
   selectOption,
   toIsoTime,
+  submitIncidentForm,
 } from '../support/record-screens';
 import { advanceTimers, pressControl } from '../support/render-app';
 
@@ -38,30 +39,34 @@ async function launchToEditForm(overrides) {
 describe('saving', () => {
   test('requires a category', async () => {
     const devices = await launchToEmptyForm();
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(screen.getByText('A category is required.')).toBeVisible();
     expect(await loadStoredIncidents(devices)).toEqual([]);
   });
 
   test('defaults to the current time, no notes and no link', async () => {
     await launchToValidForm();
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(screen.getByTestId('incident-row')).toHaveTextContent(
       ['10:00 PM', 'Jan 7, 2027', 'Other'].join(''),
     );
   });
 
-  test('a double tap makes one incident', async () => {
-    await launchToValidForm();
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await pressControl('Save');
-    expect(screen.getAllByTestId('incident-row')).toHaveLength(1);
-  });
+  test.each([0, 250])(
+    'two taps %d ms apart make one incident',
+    async intervalMs => {
+      await launchToValidForm();
+      fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+      await advanceTimers(intervalMs);
+      await submitIncidentForm();
+      expect(screen.getAllByTestId('incident-row')).toHaveLength(1);
+    },
+  );
 
   test('a full disk is reported, and the incident stays listed', async () => {
     const devices = await launchToValidForm();
     devices.storage.faults.isDiskFull = true;
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(screen.getByText('Could not save')).toBeVisible();
     expect(screen.getByTestId('incident-row')).toBeVisible();
   });
@@ -80,14 +85,14 @@ describe('notes', () => {
   ])('%s are saved unchanged', async (_name, notes) => {
     const devices = await launchToValidForm();
     await enterText('Notes', notes);
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(await loadStoredIncidents(devices)).toMatchObject([{ notes }]);
   });
 
   test('1,001 characters are refused and not truncated', async () => {
     await launchToValidForm();
     await enterText('Notes', 'x'.repeat(1001));
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(screen.getByText(/Remove 1 character\./)).toBeVisible();
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('x'.repeat(1001));
     expect(screen.getByLabelText('Notes')).not.toHaveProp('maxLength');
@@ -102,7 +107,7 @@ describe('time', () => {
   ])('a time %s is saved', async (_name, retentionDays, localTime) => {
     const devices = await launchToValidForm({ settings: { retentionDays } });
     await pickDateTime(devices, 'Time', localTime);
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(await loadStoredIncidents(devices)).toMatchObject([
       { occurredAt: toIsoTime(localTime) },
     ]);
@@ -120,7 +125,7 @@ describe('time', () => {
     async (_name, localTime, expectedError) => {
       const devices = await launchToEditForm();
       await pickDateTime(devices, 'Time', localTime);
-      await pressControl('Save');
+      await submitIncidentForm();
       expect(screen.getByText(expectedError)).toBeVisible();
       expect(await loadStoredIncidents(devices)).toEqual([
         createIncident('Argued'),
@@ -132,7 +137,7 @@ describe('time', () => {
     const devices = await launchToEditForm();
     devices.clock.advanceTime(-HOUR_MS);
     await enterText('Notes', 'Edited');
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(screen.getByTestId('incident-row')).toHaveTextContent(/Edited/);
   });
 });
@@ -197,13 +202,13 @@ describe('an incident that is purged while it is edited', () => {
   });
 
   test('cannot be saved with its expired time', async () => {
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(screen.getByText(/Records this old are deleted/)).toBeVisible();
   });
 
   test('can be saved with a time within retention', async () => {
     await pickDateTime(devices, 'Time', '2027-01-08T20:00');
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(await loadStoredIncidents(devices)).toMatchObject([
       { category: 'ejection', notes: 'Unsaved' },
     ]);

@@ -9,6 +9,7 @@ import {
   selectOption,
   storeRecords,
   toIsoTime,
+  submitIncidentForm,
 } from '../support/record-screens';
 import { launchApp, pressControl } from '../support/render-app';
 
@@ -35,13 +36,13 @@ describe('a stored incident', () => {
     await enterText('Search by last name', 'munoz');
     expect(screen.getByText('1 of 2 scans')).toBeVisible();
     await pressControl('SAM MUÑOZ');
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(screen.getByText('Linked to SAM MUÑOZ')).toBeVisible();
   });
 
   test('can be unlinked', async () => {
     await pressControl('Remove link');
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(await loadStoredIncidents(devices)).toMatchObject([
       { scanId: null },
     ]);
@@ -65,7 +66,7 @@ describe('a stored incident', () => {
     await pressControl('SAM LEE');
     await pressControl('Delete scan');
     await pressControl('Delete');
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(await loadStoredIncidents(devices)).toMatchObject([
       { notes: 'Unsaved', scanId: null },
     ]);
@@ -82,7 +83,7 @@ describe('a stored incident', () => {
     await pressControl('SAM LEE');
     await pressControl('Argued');
     await enterText('Notes', 'Edited');
-    await pressControl('Save');
+    await submitIncidentForm();
     await pressControl('Back');
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Edited');
   });
@@ -107,7 +108,7 @@ describe('a new incident whose scan is purged', () => {
   });
 
   test('is saved without a link', async () => {
-    await pressControl('Save');
+    await submitIncidentForm();
     expect(await loadStoredIncidents(devices)).toMatchObject([
       { notes: 'Unsaved', scanId: null },
     ]);
@@ -128,7 +129,7 @@ test('an edit keeps the link to a scan that failed to load', async () => {
     screen.getByText('The linked scan is no longer available.'),
   ).toBeVisible();
   await enterText('Notes', 'Edited');
-  await pressControl('Save');
+  await submitIncidentForm();
   storage.faults.unreadableStoreIds = [];
   expect(await loadStoredIncidents(devices)).toMatchObject([
     { notes: 'Edited', scanId: OLD_SCAN.id },

@@ -6,6 +6,7 @@ import {
   loadStoredIncidents,
   selectOption,
   toIsoTime,
+  submitIncidentForm,
 } from '../support/record-screens';
 import { pressControl } from '../support/render-app';
 
@@ -60,7 +61,7 @@ test('an added incident is listed despite an earlier filter', async () => {
   await pressControl('Add incident');
   await selectOption('Category', 'Altercation');
   await enterText('Notes', 'Note: added');
-  await pressControl('Save');
+  await submitIncidentForm();
   expect(getListedNotes()).toContain('Note: added');
 });
 
@@ -68,7 +69,7 @@ test('an edit changes only the edited field and updatedAt', async () => {
   const devices = await launchToIncidents({ incidents: [EJECTION] });
   await pressControl(EJECTION.notes);
   await enterText('Notes', 'Note: edited');
-  await pressControl('Save');
+  await submitIncidentForm();
   expect(await loadStoredIncidents(devices)).toEqual([
     {
       ...EJECTION,

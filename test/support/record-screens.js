@@ -124,3 +124,9 @@ export async function pickDateTime(devices, label, localTime) {
   const [{ onConfirm }] = devices.DateTimePicker.mock.lastCall;
   await act(async () => onConfirm(new Date(localTime)));
 }
+
+/** Presses Save, and waits for the delay after which the form closes. */
+export async function submitIncidentForm() {
+  await pressControl('Save');
+  await advanceTimers();
+}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing, usePalette } from '../../themes';
 import Icon from '../icons/Icon';
@@ -17,6 +18,7 @@ export default function SearchField({
 }: SearchFieldProps) {
   const boxStyles = useInputBoxStyles();
   const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
       <TextInput
@@ -31,7 +33,14 @@ export default function SearchField({
         maxFontSizeMultiplier={2}
         placeholderTextColor={palette.secondaryText}
         selectionColor={palette.accent}
-        style={[boxStyles.box, boxStyles.text, styles.input]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          boxStyles.box,
+          boxStyles.text,
+          styles.input,
+          isFocused && boxStyles.focused,
+        ]}
       />
       <View style={styles.icon}>
         <Icon name="search" color="secondaryText" />
@@ -46,6 +55,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: 40,
     paddingVertical: spacing.xs,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   icon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
 });

@@ -35,6 +35,9 @@ export default function FilterModal({
       <ScrollBody>
         <DateBoundField
           label={t('history.filters.fromDate')}
+          hint={
+            filters.isTonight ? t('history.filters.replacesTonight') : undefined
+          }
           date={dateRange.fromDate}
           onChange={date => setRangeDate('fromDate', date)}
         />

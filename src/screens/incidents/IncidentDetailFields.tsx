@@ -45,6 +45,8 @@ export default function IncidentDetailFields({
         placeholder={t('incidents.form.notesPlaceholder')}
         // No `maxLength`: it would truncate pasted text without a message.
         multiline
+        // The input grows with its text, and the form scrolls to follow the caret.
+        scrollEnabled={false}
         value={notes.field.value}
         onChangeText={notes.field.onChange}
       />

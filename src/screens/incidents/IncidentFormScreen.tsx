@@ -68,7 +68,11 @@ export default function IncidentFormScreen({
             {t('incidents.errors.notSaved')}
           </ThemedText>
         )}
-        <PillButton label={t('common.save')} onPress={form.submitForm} />
+        <PillButton
+          label={t('common.save')}
+          isBusy={form.isSaved}
+          onPress={form.submitForm}
+        />
       </ActionFooter>
       {canDelete && isDeleteDialogOpen && (
         <GuardedDeleteDialog
