@@ -87,6 +87,13 @@ describe('a purchase', () => {
     },
   );
 
+  test('can replace an expired subscription', async () => {
+    await store.dispatch(runTransaction('subscription'));
+    clock.advanceTime(32 * DAY_MS);
+    await store.dispatch(runTransaction('subscription'));
+    expect(store.getState().entitlement.reference).toBe('fake-purchase-2');
+  });
+
   test('counts when it completes after the timeout', async () => {
     const sendResponse = deferResponse('purchase');
     await dispatchUntilTimeout(runTransaction('subscription'));

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createPayload } from '../support/documents';
 import {
   advanceTimers,
@@ -84,6 +84,13 @@ describe('after the trial', () => {
       expect(isScanning()).toBe(true);
     },
   );
+
+  test('a double tap buys once', async () => {
+    const purchase = jest.spyOn(devices.billing, 'purchase');
+    fireEvent.press(screen.getByRole('button', { name: SUBSCRIBE }));
+    await pressControl(SUBSCRIBE);
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
 
   test('a purchase is kept across an offline relaunch', async () => {
     await pressControl(BUY_LIFETIME);

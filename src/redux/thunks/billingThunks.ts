@@ -1,4 +1,7 @@
-import { getPaidUntilMs } from '../../services/billing/access';
+import {
+  getPaidUntilMs,
+  includesPurchase,
+} from '../../services/billing/access';
 import type {
   Billing,
   StoreEntitlement,
@@ -68,9 +71,7 @@ function sendTransaction(
       }
       const response = await billing.purchase(transaction);
       dispatch(saveEntitlement(response, { allowsDowngrade: false }));
-      const isGranted =
-        response.kind === transaction || response.kind === 'lifetime';
-      return isGranted ? 'purchased' : 'rejected';
+      return includesPurchase(response, transaction) ? 'purchased' : 'rejected';
     } catch {
       return 'rejected';
     }
@@ -111,14 +112,32 @@ export function loadProducts(): Thunk<Promise<void>> {
   };
 }
 
+function isAlreadyOwned(
+  transaction: Transaction,
+  entitlement: StoreEntitlement,
+  nowMs: number,
+): boolean {
+  return (
+    transaction !== 'restore' &&
+    includesPurchase(entitlement, transaction) &&
+    nowMs < getPaidUntilMs(entitlement)
+  );
+}
+
 /**
- * Does nothing while offline or while another transaction is pending. A response
- * that arrives after the timeout is still saved.
+ * Does nothing while offline, while another transaction is pending, or for a
+ * purchase that is already owned. A response after the timeout is still saved.
  */
 export function runTransaction(transaction: Transaction): Thunk<Promise<void>> {
-  return async (dispatch, getState, { devices: { billing } }) => {
+  return async (dispatch, getState, { devices: { billing, clock } }) => {
     const { isOnline, pendingTransaction } = selectBillingState(getState());
-    if (billing === null || !isOnline || pendingTransaction !== null) {
+    const entitlement = selectEntitlement(getState());
+    if (
+      billing === null ||
+      !isOnline ||
+      pendingTransaction !== null ||
+      isAlreadyOwned(transaction, entitlement, clock.getTime())
+    ) {
       return;
     }
     dispatch(beginTransaction(transaction));

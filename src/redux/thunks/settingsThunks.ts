@@ -15,7 +15,10 @@ export interface RecordCounts {
   incidentCount: number;
 }
 
-/** The records that saving `retentionDays` would delete. Null unless it is shorter than the current period and deletes any. */
+/**
+ * Counts the records that saving `retentionDays` would delete. Returns null if
+ * there are none, or if `retentionDays` is not shorter than the saved period.
+ */
 export function previewRetentionChange(
   retentionDays: number | null,
 ): Thunk<RecordCounts | null> {

@@ -52,6 +52,8 @@ export default function PinField({
           textContentType: 'none',
           submitBehavior: 'submit',
           onSubmitEditing: onSubmit,
+          caretHidden: true,
+          style: styles.input,
         }}
         theme={{
           containerStyle: styles.row,
@@ -72,5 +74,7 @@ const useStyles = createStyleHook(palette => ({
     borderWidth: 2,
     backgroundColor: palette.input,
   },
+  // The library uses opacity 0 on Android, which hides the input from TalkBack.
+  input: { opacity: 0.02, color: 'transparent' },
   digit: { ...textVariants.title, color: palette.text },
 }));

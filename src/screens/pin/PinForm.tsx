@@ -38,6 +38,7 @@ export default function PinForm({
     if (pin.length >= PIN_LENGTH_RANGE.min) {
       await onSubmit(pin);
       fieldRef.current?.setValue('');
+      fieldRef.current?.focus();
     } else if (pin !== '') {
       setLengthError(t('pin.lengthError', PIN_LENGTH_RANGE));
     }

@@ -53,6 +53,7 @@ export default function SaveFooter() {
     <ActionFooter>
       <PillButton
         label={isSaved ? t('settings.saved') : t('common.save')}
+        variant={formState.isDirty ? 'primary' : 'secondary'}
         isDisabled={!formState.isDirty}
         onPress={handleSubmit(requestSave)}
       />

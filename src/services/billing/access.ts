@@ -1,5 +1,5 @@
 import moment from 'moment';
-import type { IsoDateTime } from '../../types';
+import type { IsoDateTime, PurchaseKind } from '../../types';
 import type { StoreEntitlement } from './billing-port';
 
 const TRIAL_DAYS = 7;
@@ -13,7 +13,7 @@ export type AccessStatus =
   | 'subscription-ended'
   | 'lifetime';
 
-/** Rounds up, so 0 means that the trial has ended. A null `firstLaunchAt` has not started it. */
+/** Rounds up, so 0 means that the trial has ended. */
 export function getTrialDaysLeft(
   firstLaunchAt: IsoDateTime | null,
   nowMs: number,
@@ -26,7 +26,7 @@ export function getTrialDaysLeft(
   return Math.max(TRIAL_DAYS - elapsedDays, 0);
 }
 
-/** The end of the paid period in epoch milliseconds: Infinity if it has no end, -Infinity if nothing is paid. */
+/** Infinity if the paid period has no end, and -Infinity if nothing is paid. */
 export function getPaidUntilMs({ kind, validUntil }: StoreEntitlement): number {
   if (kind === 'none') {
     return -Infinity;
@@ -41,6 +41,14 @@ export function getGraceEndMs(entitlement: StoreEntitlement): number {
     getPaidUntilMs(entitlement) +
     moment.duration(GRACE_DAYS, 'days').asMilliseconds()
   );
+}
+
+/** A lifetime entitlement includes both kinds of purchase. */
+export function includesPurchase(
+  { kind }: StoreEntitlement,
+  purchaseKind: PurchaseKind,
+): boolean {
+  return kind === purchaseKind || kind === 'lifetime';
 }
 
 export function getAccessStatus(
