@@ -63,10 +63,27 @@ describe('agreement between frames', () => {
     ]);
   });
 
+  test("a flag accepts the other field's match from an earlier frame", () => {
+    const noDate = createFrame({ name: '1 OSPREY-HALL\n2 MARTA', dates: '' });
+    expect(captureFlagCodes([OTHER_NAME, noDate])).toEqual(['NAME_MISMATCH']);
+  });
+
   test('an illegible name does not suppress a birth date mismatch', () => {
     expect(scanCard({ name: '', dates: 'DOB 03/07/1991' })).toEqual([
       'DOB_MISMATCH',
     ]);
+  });
+
+  test('a date seen in another field does not pass in a later frame', () => {
+    const bothDates = createFrame({ dates: '05/02/1975\n03/07/1994' });
+    const issueDateOnly = createFrame({ dates: '03/07/1994' });
+    expect(captureFlagCodes([bothDates, issueDateOnly])).toBeNull();
+  });
+
+  test("another person's card gets both flags without labels or an address", () => {
+    expect(
+      scanCard({ name: 'DENISE OSPREY', address: '', dates: '05/02/1975' }),
+    ).toEqual(['NAME_MISMATCH', 'DOB_MISMATCH']);
   });
 
   test('the first result is final', () => {

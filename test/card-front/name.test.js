@@ -13,6 +13,7 @@ describe.each([
   '<last>\n<first> JOY',
   '<last>\n<first>\nJOY',
   '<first> JOY\n<last>',
+  '<first>\nJOY\n<last>',
   '<last>, <first> JOY',
   '<last> JR., <first> JOY',
   '<last> <first> JOY',
@@ -94,6 +95,16 @@ describe('forms of one name', () => {
   });
 });
 
+test('a name in title case passes below a motto in capitals', () => {
+  expect(
+    scanCard({
+      heading: 'HEART LAND',
+      name: 'Marta Joy Kestrel',
+      address: '418 Linden Ave\nDayton, OH 45402',
+    }),
+  ).toEqual([]);
+});
+
 describe('truncated names', () => {
   test('a truncated last name is compared on its encoded length', () => {
     expect(
@@ -135,8 +146,15 @@ describe("the barcode's name elsewhere on the card", () => {
     );
   });
 
-  test('a middle name is not the first name', () => {
-    expect(scanCard({ name: 'KESTREL\nDENISE MARTA' })).toEqual(MISMATCH);
+  test.each(['1 KESTREL\n2 DENISE MARTA', 'KESTREL, DENISE MARTA'])(
+    'the middle name in %j is not the first name',
+    name => {
+      expect(scanCard({ name })).toEqual(MISMATCH);
+    },
+  );
+
+  test('an unlabelled word before the first name is inconclusive', () => {
+    expect(scanCard({ name: 'EXCELSIOR MARTA KESTREL' })).toBeNull();
   });
 
   test('a name between the first and last words is inconclusive', () => {
@@ -182,12 +200,24 @@ describe('a partly legible name', () => {
     expect(scanCard({ name })).toBeNull();
   });
 
-  test('a middle name does not stand in for a dropped short surname', () => {
-    expect(scanCard({ name: 'MARTA JOY' }, { lastName: 'LI' })).toBeNull();
-  });
+  test.each(['MARTA JOY', 'MARTA J'])(
+    '%j is no reading when a short surname is dropped',
+    name => {
+      expect(scanCard({ name }, { lastName: 'LI' })).toBeNull();
+    },
+  );
 
   test('a misread short surname passes', () => {
     expect(scanCard({ name: 'Ll\nMARTA JOY' }, { lastName: 'LI' })).toEqual([]);
+  });
+
+  test('one line of a wrapped surname is no reading', () => {
+    expect(
+      scanCard(
+        { name: '1 RUIZ DE\n2 MARTA' },
+        { lastName: 'RUIZ DE LA FUENTE' },
+      ),
+    ).toBeNull();
   });
 
   test('a compound surname alone is no reading', () => {

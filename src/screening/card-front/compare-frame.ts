@@ -6,7 +6,7 @@ import { compareName } from './name/compare-name';
 import { getEncodedName } from './name/encoded-name';
 
 // These bound the work per frame. A card front has about 500 characters.
-const MAX_FRAME_LENGTH = 1500;
+const MAX_FRAME_LENGTH = 1200;
 const MAX_LINE_COUNT = 80;
 const MAX_LINE_LENGTH = 160;
 
@@ -51,15 +51,15 @@ export function compareFrame(
   const isFront = hasFrontOnlyField(lines, dates, license);
   const encodedName = getEncodedName(license);
 
-  const name: FieldComparison = encodedName
-    ? compareName(lines, encodedName, isFront)
-    : { status: isFront ? 'match' : 'unread' };
-  // The frame may show the card's back, which can repeat the birth date.
-  if (!isFront && name.status === 'unread') {
-    return { name, birthDate: { status: 'unread' } };
-  }
   const birthDate: FieldComparison = license.dob
     ? compareBirthDate(dates, license.dob, license.expiry)
     : { status: 'match' };
-  return { name, birthDate };
+  const hasBirthDateMismatch = birthDate.status === 'mismatch';
+  const name: FieldComparison = encodedName
+    ? compareName(lines, encodedName, { isFront, hasBirthDateMismatch })
+    : { status: isFront ? 'match' : 'unread' };
+
+  // A card's back can repeat the birth date.
+  const canBeBack = !isFront && name.status === 'unread';
+  return { name, birthDate: canBeBack ? { status: 'unread' } : birthDate };
 }

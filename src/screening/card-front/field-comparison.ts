@@ -4,5 +4,11 @@ import type { Flag } from '../types';
 export type FieldComparison =
   | { status: 'match' }
   | { status: 'unread' }
-  /** Two frames agree when their `printedValue` is equal. */
-  | { status: 'mismatch'; printedValue: string; flag: Flag };
+  | {
+      status: 'mismatch';
+      /** Two frames agree when this is equal. */
+      printedValue: string;
+      flag: Flag;
+      /** True when the frame shows the barcode's value in another field. */
+      isEncodedValueElsewhere?: boolean;
+    };

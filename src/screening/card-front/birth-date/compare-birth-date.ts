@@ -73,6 +73,8 @@ export function compareBirthDate(
   return {
     status: 'mismatch',
     printedValue: mismatch,
+    isEncodedValueElsewhere:
+      cardDates.includes(dob) && !isSimilarDate(dob, mismatch),
     flag: {
       code: 'DOB_MISMATCH',
       detail: `Card says ${printedDate}, barcode says ${formatCalendarDate(dob)}`,

@@ -55,7 +55,6 @@ function defineFormat(
   return {
     order,
     pattern: new RegExp(`${parts.join(separator)}(?!\\d)`, 'g'),
-    hasSeparators: separator !== MISREAD_SEPARATOR,
   };
 }
 
@@ -95,7 +94,7 @@ export function matchDates(line: string): DateMatch[] {
   }
   const repairedLine = repairDigits(line);
   const matches: DateMatch[] = [];
-  for (const { order, pattern, hasSeparators } of FORMATS) {
+  for (const { order, pattern } of FORMATS) {
     // matchAll would recompile `pattern` on Hermes.
     let match: RegExpExecArray | null;
     while ((match = pattern.exec(repairedLine)) !== null) {
@@ -108,7 +107,7 @@ export function matchDates(line: string): DateMatch[] {
           year: match[order.indexOf('Y') + 1],
           month: match[order.indexOf('M') + 1],
           day: match[order.indexOf('D') + 1],
-          hasSeparators,
+          hasSeparators: !/^\d{8,9}$/.test(match[0]),
         });
       }
     }

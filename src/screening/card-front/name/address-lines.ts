@@ -4,7 +4,7 @@ const STREET_PATTERNS = [
   // A street type that is not also a name, and not the start of one (ST CYR).
   /[A-Z]{2} (?:AVE|AVENUE|BLVD|CIR|CRES|CT|DR|DRIVE|HWY|LN|PKWY|PL|RD|ROAD|ST)\b(?!\.? ?[A-Z]{3})/i,
   // A street type that is also a name, after a number that is not field 1 or 2.
-  /(?:^| )(?:\d{2,5}|[3-9])(?:TH|,)? .{0,24}\b(?:CIRCLE|COURT|LANE|PLACE|RUE|STREET|TERRACE|TRAIL|WAY)\b/i,
+  /(?:^| )(?:\d{2,5}|[3-9])(?:TH|,)? (?:\S+ ){0,3}(?:CIRCLE|COURT|LANE|PLACE|RUE|STREET|TERRACE|TRAIL|WAY)\b/i,
   /\b(?:APT|BOX|UNIT)\W*\d/i,
 ];
 
@@ -12,16 +12,18 @@ const STREET_PATTERNS = [
 const CITY_PATTERN =
   /[A-Z]{2}(?:[,.] ?| )\w{2,3},? \d{5}(?:-\d{4})?\b|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/i;
 
+const TITLE_CASE_STREET = /\d(?:[a-z]{2})? (?:[NSEW] )?[A-Z][a-z]/;
+
 /** Allows for a second street line and another column. */
 const MAX_LINES_TO_CITY = 3;
 
-/** Line indexes of the address. */
 export interface AddressLines {
   /** The top line, or -1 when no address is recognized. */
   startIndex: number;
   recognizedIndexes: number[];
   /** The lines where a misread street or city would be. */
   suspectedIndexes: number[];
+  isTitleCase: boolean;
 }
 
 function findLineIndexes(lines: string[], patterns: RegExp[]): number[] {
@@ -30,24 +32,30 @@ function findLineIndexes(lines: string[], patterns: RegExp[]): number[] {
   );
 }
 
+function findSuspectedIndexes(
+  streetIndexes: number[],
+  cityIndexes: number[],
+): number[] {
+  if (cityIndexes.length === 0) {
+    return streetIndexes.map(index => index + 1);
+  }
+  return cityIndexes
+    .filter(index => !streetIndexes.includes(index))
+    .map(index => index - 1);
+}
+
 export function findAddressLines(lines: string[]): AddressLines {
   const streetIndexes = findLineIndexes(lines, STREET_PATTERNS);
   const cityIndexes = findLineIndexes(lines, [CITY_PATTERN]);
-  const recognizedIndexes = [...streetIndexes, ...cityIndexes];
-  if (cityIndexes.length === 0) {
-    return {
-      startIndex: streetIndexes[0] ?? -1,
-      recognizedIndexes,
-      suspectedIndexes: streetIndexes.map(index => index + 1),
-    };
-  }
-  const [cityIndex] = cityIndexes;
-  const streetIndex = streetIndexes.find(
-    index => index <= cityIndex && cityIndex - index <= MAX_LINES_TO_CITY,
-  );
+  const endIndex = cityIndexes[0] ?? streetIndexes[0] ?? -1;
+  const startIndex =
+    streetIndexes.find(
+      index => index <= endIndex && endIndex - index <= MAX_LINES_TO_CITY,
+    ) ?? endIndex;
   return {
-    startIndex: streetIndex ?? cityIndex,
-    recognizedIndexes,
-    suspectedIndexes: streetIndex === cityIndex ? [] : [cityIndex - 1],
+    startIndex,
+    recognizedIndexes: [...streetIndexes, ...cityIndexes],
+    suspectedIndexes: findSuspectedIndexes(streetIndexes, cityIndexes),
+    isTitleCase: TITLE_CASE_STREET.test(lines[startIndex] ?? ''),
   };
 }

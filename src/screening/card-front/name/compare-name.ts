@@ -17,6 +17,12 @@ const MIN_MATCH_SCORE = 5;
 /** A mismatch's lead over a candidate that spells the barcode's name. */
 const MIN_MISMATCH_LEAD = SCORES.aboveAddress + 1;
 
+/** What the frame's other fields show. */
+interface FrameContext {
+  isFront: boolean;
+  hasBirthDateMismatch: boolean;
+}
+
 function countStrongMatches({ first, last }: NameCandidate): number {
   return Number(first.match === 'strong') + Number(last.match === 'strong');
 }
@@ -31,30 +37,42 @@ function scoreCandidate(candidate: NameCandidate): number {
   );
 }
 
+/** Returns -Infinity for no candidates. */
 function getTopScore(candidates: NameCandidate[]): number {
-  return Math.max(0, ...candidates.map(scoreCandidate));
+  return Math.max(...candidates.map(scoreCandidate));
 }
 
-function isMatch({ first, last }: NameCandidate): boolean {
-  return first.match !== 'none' && last.match !== 'none';
+function isMismatch({ first, last }: NameCandidate): boolean {
+  return first.match === 'none' || last.match === 'none';
 }
 
-function isCloseMatch({ first, last, isAmbiguous }: NameCandidate): boolean {
-  return (
-    first.match === 'strong' &&
-    (last.match === 'strong' || (last.match === 'partial' && !isAmbiguous))
+/** A partial match of the first name may be a middle name, so it cannot pass. */
+function isMatch(candidate: NameCandidate): boolean {
+  return !isMismatch(candidate) && candidate.first.match !== 'partial';
+}
+
+function spellsEncodedName({
+  first,
+  last,
+  isAmbiguous,
+}: NameCandidate): boolean {
+  return [first, last].every(
+    ({ match }) => match === 'strong' || (match === 'partial' && !isAmbiguous),
   );
 }
 
 /** True when `candidate` is identified as the name well enough to flag. */
-function isIdentified(candidate: NameCandidate, isFront: boolean): boolean {
+function isIdentified(
+  candidate: NameCandidate,
+  { isFront, hasBirthDateMismatch }: FrameContext,
+): boolean {
   const { isAmbiguous, layout, labelCount, isAboveAddress } = candidate;
   if (isAmbiguous || layout === 'scattered') {
     return false;
   }
   return (
     countStrongMatches(candidate) > 0 ||
-    (isFront && (labelCount > 0 || isAboveAddress))
+    (isFront && (labelCount > 0 || isAboveAddress || hasBirthDateMismatch))
   );
 }
 
@@ -81,24 +99,20 @@ function describeMismatch(
   };
 }
 
-/**
- * Finds the printed name in `lines` and compares it with `encoded`. `isFront`
- * is true when other fields show that the frame is a card front.
- */
+/** Finds the printed name in `lines` and compares it with `encoded`. */
 export function compareName(
   lines: string[],
   encoded: EncodedName,
-  isFront: boolean,
+  context: FrameContext,
 ): FieldComparison {
   const candidates = listNameCandidates(
     findNameFields(lines, encoded),
     encoded,
   );
-  const matches = candidates.filter(isMatch);
   const mismatches = candidates.filter(
-    candidate => !isMatch(candidate) && isIdentified(candidate, isFront),
+    candidate => isMismatch(candidate) && isIdentified(candidate, context),
   );
-  const matchScore = getTopScore(matches);
+  const matchScore = getTopScore(candidates.filter(isMatch));
   const mismatchScore = getTopScore(mismatches);
   if (matchScore > mismatchScore && matchScore >= MIN_MATCH_SCORE) {
     return { status: 'match' };
@@ -107,7 +121,8 @@ export function compareName(
   const mismatch = mismatches.find(
     candidate => scoreCandidate(candidate) === mismatchScore,
   );
-  const lead = mismatchScore - getTopScore(matches.filter(isCloseMatch));
+  const lead =
+    mismatchScore - getTopScore(candidates.filter(spellsEncodedName));
   return mismatch && mismatchScore > matchScore && lead >= MIN_MISMATCH_LEAD
     ? describeMismatch(mismatch, encoded)
     : { status: 'unread' };

@@ -4,6 +4,7 @@ import type { LicenseReading } from '../../types';
 export interface EncodedNamePart {
   /** Normalized. Empty when the barcode lacks this part. */
   letters: string;
+  words: string[];
   isTruncated: boolean;
 }
 
@@ -16,24 +17,24 @@ export interface EncodedName {
   displayText: string;
 }
 
+function createPart(text: string, isTruncated: boolean): EncodedNamePart {
+  const words = text.split(/[\s-]+/).map(normalizeName);
+  return { letters: words.join(''), words, isTruncated };
+}
+
 /** Returns null when `license` has neither a first nor a last name. */
 export function getEncodedName(license: LicenseReading): EncodedName | null {
   const firstName = license.firstName ?? '';
   const lastName = license.lastName ?? '';
-  const displayText = `${firstName} ${lastName}`.trim();
-  if (normalizeName(displayText) === '') {
+  const first = createPart(firstName, license.isFirstNameTruncated);
+  const last = createPart(lastName, license.isLastNameTruncated);
+  if (first.letters === '' && last.letters === '') {
     return null;
   }
   return {
-    first: {
-      letters: normalizeName(firstName),
-      isTruncated: license.isFirstNameTruncated,
-    },
-    last: {
-      letters: normalizeName(lastName),
-      isTruncated: license.isLastNameTruncated,
-    },
-    words: new Set(displayText.split(/[\s-]+/).map(normalizeName)),
-    displayText,
+    first,
+    last,
+    words: new Set([...first.words, ...last.words]),
+    displayText: `${firstName} ${lastName}`.trim(),
   };
 }

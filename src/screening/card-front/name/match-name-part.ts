@@ -43,6 +43,14 @@ function isWithinDistance(
   );
 }
 
+/** Applies `MAX_EDIT_DISTANCE`. An initial alone does not match. */
+function isWeakMatch(words: Token[], encoded: EncodedNamePart): boolean {
+  const printed = joinLetters(words);
+  return (
+    printed.length > 1 && isWithinDistance(printed, encoded, MAX_EDIT_DISTANCE)
+  );
+}
+
 /** Returns the ranges of `words` that spell `encoded` almost exactly. */
 export function findCloseRanges(words: Token[], encoded: EncodedNamePart) {
   const maxDistance = Math.min(
@@ -84,33 +92,33 @@ export function matchLastName(
   if (ranges.length > 0) {
     return 'partial';
   }
-  const isMatch = [words, trimStrayWords(words)].some(variant =>
-    isWithinDistance(joinLetters(variant), encoded, MAX_EDIT_DISTANCE),
-  );
+  const isMatch =
+    isWeakMatch(words, encoded) || isWeakMatch(trimStrayWords(words), encoded);
   return isMatch ? 'weak' : 'none';
 }
 
-/** The first name must start `words`. Middle names may follow it. */
+/**
+ * The first name must start `words`, and middle names may follow it. Unless
+ * `isStartKnown`, a word before it may come from another column.
+ */
 export function matchFirstName(
   words: Token[],
   encoded: EncodedNamePart,
+  isStartKnown: boolean,
 ): PartMatch {
   if (encoded.letters === '') {
     return 'weak';
   }
-  const startsField = findCloseRanges(words, encoded).some(({ start }) =>
-    words.slice(0, start).every(isStrayWord),
-  );
-  if (startsField) {
+  const ranges = findCloseRanges(words, encoded);
+  if (ranges.some(({ start }) => words.slice(0, start).every(isStrayWord))) {
     return 'strong';
+  }
+  if (ranges.length > 0 && !isStartKnown) {
+    return 'partial';
   }
   const trimmed = trimStrayWords(words);
   const isMatch = trimmed.some((_word, index) =>
-    isWithinDistance(
-      joinLetters(trimmed.slice(0, index + 1)),
-      encoded,
-      MAX_EDIT_DISTANCE,
-    ),
+    isWeakMatch(trimmed.slice(0, index + 1), encoded),
   );
   return isMatch ? 'weak' : 'none';
 }

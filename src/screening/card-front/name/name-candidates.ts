@@ -1,6 +1,8 @@
 import type { EncodedName } from './encoded-name';
 import {
   MAX_STRAY_LENGTH,
+  isStrayWord,
+  joinLetters,
   matchFirstName,
   matchLastName,
   type PartMatch,
@@ -19,8 +21,8 @@ export interface NameCandidate {
   first: PrintedPart;
   last: PrintedPart;
   /**
-   * What separates the parts: a comma or a field boundary (`delimited`), only
-   * a space (`undelimited`), or other fields (`scattered`).
+   * What separates the parts: a comma or a field boundary (`delimited`), a space
+   * or a middle name (`undelimited`), or other fields (`scattered`).
    */
   layout: 'delimited' | 'undelimited' | 'scattered';
   labelCount: number;
@@ -31,26 +33,14 @@ export interface NameCandidate {
 /** Allows for a label and another column between the two parts of a name. */
 const MAX_LINES_BETWEEN_PARTS = 3;
 
-function matchParts(
-  firstWords: Token[],
-  lastWords: Token[],
-  encoded: EncodedName,
-) {
-  return {
-    first: {
-      words: firstWords,
-      match: matchFirstName(firstWords, encoded.first),
-    },
-    last: { words: lastWords, match: matchLastName(lastWords, encoded.last) },
-  };
-}
-
 function hasWord(tokens: Token[]): boolean {
   return tokens.some(({ kind }) => kind === 'word');
 }
 
-function hasOnlyInitials(words: Token[]): boolean {
-  return words.length > 0 && words.every(({ letters }) => letters.length === 1);
+/** True for a mismatching part that is only an initial or noise in its field. */
+function isStrayPart({ words, match }: PrintedPart, field: NameField): boolean {
+  const isShortName = field.words.length === 2 && joinLetters(words).length > 1;
+  return match === 'none' && words.every(isStrayWord) && !isShortName;
 }
 
 /** Lists the ways to divide `words` into first and last name. */
@@ -97,29 +87,63 @@ function listSingleFieldCandidates(
   const isSinglePart = canBeSinglePart(field, encoded);
   return listSplits(words, encoded)
     .filter(([, , layout]) => layout === 'delimited' || !isSignature)
-    .map(([firstWords, lastWords, layout]) => ({
-      ...matchParts(firstWords, lastWords, encoded),
-      layout,
-      labelCount: label === 'full' ? 1 : 0,
-      isAboveAddress,
-      isAmbiguous:
-        field.isAmbiguous ||
-        (isSinglePart && layout === 'undelimited') ||
-        [firstWords, lastWords].some(hasOnlyInitials),
-    }));
+    .map(([firstWords, lastWords, layout]) => {
+      const isStartKnown = label !== null || layout === 'delimited';
+      const first = {
+        words: firstWords,
+        match: matchFirstName(firstWords, encoded.first, isStartKnown),
+      };
+      const last = {
+        words: lastWords,
+        match: matchLastName(lastWords, encoded.last),
+      };
+      const isSplitAmbiguous =
+        layout === 'undelimited' &&
+        (isSinglePart || isStrayPart(first, field) || isStrayPart(last, field));
+      return {
+        first,
+        last,
+        layout,
+        labelCount: label === 'full' ? 1 : 0,
+        isAboveAddress,
+        isAmbiguous: field.isAmbiguous || isSplitAmbiguous,
+      };
+    });
+}
+
+function getPairLayout(
+  fields: NameField[],
+  firstIndex: number,
+  lastIndex: number,
+): NameCandidate['layout'] {
+  const upper = Math.min(firstIndex, lastIndex);
+  const lower = Math.max(firstIndex, lastIndex);
+  if (
+    fields[lower].lineIndex - fields[upper].lineIndex >
+    MAX_LINES_BETWEEN_PARTS
+  ) {
+    return 'scattered';
+  }
+  if (fields.slice(upper + 1, lower).every(field => field.isAmbiguous)) {
+    return 'delimited';
+  }
+  const enclosesMiddleName = lastIndex === firstIndex + 2;
+  return enclosesMiddleName ? 'undelimited' : 'scattered';
 }
 
 function listFieldPairCandidates(
   fields: NameField[],
   encoded: EncodedName,
 ): NameCandidate[] {
-  const parts = fields.map(({ words }) => matchParts(words, words, encoded));
+  const parts = fields.map(({ words, label }) => ({
+    first: {
+      words,
+      match: matchFirstName(words, encoded.first, label !== null),
+    },
+    last: { words, match: matchLastName(words, encoded.last) },
+  }));
 
-  function createPair(
-    firstIndex: number,
-    lastIndex: number,
-    isAdjacent: boolean,
-  ): NameCandidate {
+  function createPair(firstIndex: number, lastIndex: number): NameCandidate {
     const first = fields[firstIndex];
     const last = fields[lastIndex];
     const labelCount =
@@ -129,7 +153,10 @@ function listFieldPairCandidates(
     return {
       first: parts[firstIndex].first,
       last: parts[lastIndex].last,
-      layout: isAdjacent || labelCount === 2 ? 'delimited' : 'scattered',
+      layout:
+        labelCount === 2
+          ? 'delimited'
+          : getPairLayout(fields, firstIndex, lastIndex),
       labelCount,
       isAboveAddress: first.isAboveAddress || last.isAboveAddress,
       isAmbiguous: first.isAmbiguous || last.isAmbiguous || contradictsLabel,
@@ -137,17 +164,10 @@ function listFieldPairCandidates(
   }
 
   const candidates: NameCandidate[] = [];
-  for (let upper = 0; upper < fields.length; upper += 1) {
-    let hasFieldBetween = false;
-    for (let lower = upper + 1; lower < fields.length; lower += 1) {
-      const lineDistance = fields[lower].lineIndex - fields[upper].lineIndex;
-      const isAdjacent =
-        !hasFieldBetween && lineDistance <= MAX_LINES_BETWEEN_PARTS;
-      candidates.push(
-        createPair(lower, upper, isAdjacent),
-        createPair(upper, lower, isAdjacent),
-      );
-      hasFieldBetween ||= !fields[lower].isAmbiguous;
+  for (let lower = 0; lower < fields.length; lower += 1) {
+    for (let upper = 0; upper < lower; upper += 1) {
+      // Most cards print the last name first, so that order wins a tie.
+      candidates.push(createPair(lower, upper), createPair(upper, lower));
     }
   }
   return candidates;

@@ -1,13 +1,14 @@
 import { findAddressLines, type AddressLines } from './address-lines';
 import { JURISDICTION_NAMES } from './card-vocabulary';
 import type { EncodedName } from './encoded-name';
-import { findCloseRanges, isStrayWord, joinLetters } from './match-name-part';
+import { isStrayWord, joinLetters } from './match-name-part';
 import { tokenizeLine, type Token } from './tokenize-line';
 import { findWordRuns, type WordRun } from './word-runs';
+import { joinWrappedRuns } from './wrapped-runs';
 
 /** A word run that may hold the name or a part of it. */
 export interface NameField extends WordRun {
-  /** True when it may be a heading, an address line or a signature. */
+  /** True when it may be a heading, an address, a signature or a fragment. */
   isAmbiguous: boolean;
   isAboveAddress: boolean;
 }
@@ -20,8 +21,6 @@ const MAX_WORDS_PER_FRAME = 36;
 /** Allows for a label and another column between the name and the address. */
 const MAX_LINES_TO_ADDRESS = 3;
 
-const TITLE_CASE_STREET = /\d(?:[a-z]{2})? (?:[NSEW] )?[A-Z][a-z]/;
-
 function limitRuns(runs: WordRun[]): WordRun[] {
   let wordCount = 0;
   return runs
@@ -33,62 +32,49 @@ function limitRuns(runs: WordRun[]): WordRun[] {
     });
 }
 
-/** Stray words without a label, unless one is a misread of a short name. */
+/** Stray words, unless one is labelled or may be a misread of a short name. */
 function isNoise({ words, label }: WordRun, encoded: EncodedName): boolean {
-  const resemblesName = ({ letters }: Token) =>
+  const canBeName = ({ letters }: Token) =>
+    (label !== null && letters.length > 1) ||
     [...encoded.words].some(
       word => word.length === letters.length && word[0] === letters[0],
     );
+  return words.every(isStrayWord) && !words.some(canBeName);
+}
+
+function isAmbiguousRun(
+  { words, lineIndex, label, isBesideHeading }: WordRun,
+  address: AddressLines,
+  { last }: EncodedName,
+): boolean {
+  const isJurisdiction =
+    label === null && JURISDICTION_NAMES.has(joinLetters(words));
+  const isLastNameFragment =
+    words.length < last.words.length &&
+    words.every(({ letters }) => last.words.includes(letters));
   return (
-    label === null && words.every(isStrayWord) && !words.some(resemblesName)
+    isBesideHeading ||
+    isJurisdiction ||
+    isLastNameFragment ||
+    address.suspectedIndexes.includes(lineIndex)
   );
 }
 
-/** True when a part of the barcode's name spans `upper` and `lower`. */
-function isWrapped(
-  upper: WordRun,
-  lower: WordRun,
-  encoded: EncodedName,
-): boolean {
-  const words = [...upper.words, ...lower.words];
-  const breakIndex = upper.words.length;
-  return [encoded.last, encoded.first].some(part => {
-    const ranges = findCloseRanges(words, part);
-    return (
-      ranges.length > 0 &&
-      ranges.every(({ start, end }) => start < breakIndex && end > breakIndex)
-    );
-  });
-}
-
-function joinWrappedRuns(runs: WordRun[], encoded: EncodedName): WordRun[] {
-  const joined: WordRun[] = [];
-  for (const run of runs) {
-    const previous = joined[joined.length - 1];
-    if (previous && isWrapped(previous, run, encoded)) {
-      joined[joined.length - 1] = {
-        ...previous,
-        words: [...previous.words, ...run.words],
-        lineIndex: run.lineIndex,
-      };
-    } else {
-      joined.push(run);
-    }
-  }
-  return joined;
-}
-
-function resemblesOtherText(
-  { words, lineIndex, label, isBesideHeading }: WordRun,
+function printsNameInCapitals(
+  fields: NameField[],
   address: AddressLines,
   encoded: EncodedName,
 ): boolean {
-  const isJurisdiction = JURISDICTION_NAMES.has(joinLetters(words));
-  return (
-    address.suspectedIndexes.includes(lineIndex) ||
-    isBesideHeading ||
-    (label === null && isJurisdiction)
-  );
+  const isBelowAddress = ({ lineIndex }: NameField) =>
+    address.startIndex >= 0 && lineIndex > address.startIndex;
+  return fields
+    .filter(field => field.isUpperCase && !field.isAmbiguous)
+    .some(
+      field =>
+        field.label !== null ||
+        field.words.some(word => encoded.words.has(word.letters)) ||
+        (!address.isTitleCase && !isBelowAddress(field)),
+    );
 }
 
 /** Returns the text in `lines` that may be a name, in reading order. */
@@ -107,15 +93,12 @@ export function findNameFields(
   );
   const fields = joinWrappedRuns(runs, encoded).map(run => ({
     ...run,
-    isAmbiguous: resemblesOtherText(run, address, encoded),
+    isAmbiguous: isAmbiguousRun(run, address, encoded),
     isAboveAddress: false,
   }));
 
-  // On a card that prints capitals, other text is a signature or a label.
-  const printsCapitals =
-    fields.some(field => field.isUpperCase && !field.isAmbiguous) &&
-    !TITLE_CASE_STREET.test(lines[address.startIndex] ?? '');
-  if (printsCapitals) {
+  // Beside a name in capitals, other text is a signature or a label.
+  if (printsNameInCapitals(fields, address, encoded)) {
     for (const field of fields) {
       field.isAmbiguous ||= !field.isUpperCase && field.label === null;
     }

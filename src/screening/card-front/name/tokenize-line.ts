@@ -57,7 +57,8 @@ function classifyToken(text: string, letters: string): Token['kind'] {
   if (SUFFIX_PATTERN.test(letters)) {
     return 'suffix';
   }
-  const isMisreadLabel = letters.length <= 3 && !/[A-Z]/.test(text);
+  // No card prints a name in lower case, but small labels are recognized so.
+  const isMisreadLabel = text === text.toLowerCase();
   const isOther =
     isMisreadLabel ||
     /\d/.test(letters) ||
