@@ -76,6 +76,7 @@ test('no PIN is required if the keychain holds none', async () => {
 test.each([
   ['days', '["2027-01'],
   ['days', '["2026-03-15"]'],
+  ['new-segment', 'records-2027-01-08-a'],
   ['format-version', '\ufffd'],
 ])('every day loads when %s is %s', async (key, value) => {
   mainStore.setValue(key, value);

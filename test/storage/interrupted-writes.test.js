@@ -22,6 +22,7 @@ import {
   getRecordStoreIds,
   HOUR_MS,
   launchStore,
+  openRawStore,
 } from '../redux/store-harness';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 60 };
@@ -160,3 +161,15 @@ test.each([0, 1, 2, 3, 4, 5])(
     });
   },
 );
+
+test('a copy that was damaged by a kill does not replace its original', async () => {
+  const devices = await createUsedDevices(addScan(createScan('kept')));
+  const copyId = 'records-2027-01-09-b';
+  openRawStore(devices, 'main').setValue('new-segment', copyId);
+  openRawStore(devices, copyId).setValue('scan:kept', '{"id":"ke');
+
+  const app = await launchStore(devices);
+
+  expect(app.getScanIds()).toEqual(['kept']);
+  expect(app.getStatus().hasLoadFailed).toBe(false);
+});

@@ -79,6 +79,16 @@ test('a deleted incident leaves the files, earlier versions included', async () 
   expect(app.devices.storage.dumpFileText()).not.toContain('ERASED');
 });
 
+test('a day leaves the index with its last record', async () => {
+  const scan = createScan('only', 2 * DAY_MS);
+  const app = await launchStore();
+  await app.saveActions(addScan(scan), addScan(createScan('kept')));
+
+  await app.saveActions(deleteScan(scan));
+
+  expect(app.devices.storage.dumpContents().main.days).toBe('["2027-01-09"]');
+});
+
 test('store ids follow the UTC day, whatever the time zone', async () => {
   const devices = await createUsedDevices(
     addScan(createScan('first', 0, { scannedAt: '2027-01-08T00:00:00.000Z' })),

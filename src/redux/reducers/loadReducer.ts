@@ -1,6 +1,9 @@
 import { createAction, createNextState, type Action } from '@reduxjs/toolkit';
 import type { LoadedData } from '../../services/storage/database';
-import { groupScansByDay } from '../../services/storage/scan-days';
+import {
+  flattenScanDays,
+  groupScansByDay,
+} from '../../services/storage/scan-days';
 import type { RootState } from './rootReducer';
 
 type LoadResult = LoadedData & { isPinSet: boolean };
@@ -31,7 +34,7 @@ function mergeLoadResult(
       state.scans.length === 0
         ? records.scanDays
         : groupScansByDay(
-            [...state.scans, ...records.scanDays].flatMap(({ scans }) => scans),
+            flattenScanDays([...state.scans, ...records.scanDays]),
           ),
     incidents: {
       ...state.incidents,

@@ -1,6 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { normalizeName } from '../../screening/normalize-name';
-import { getUtcDay, type ScanDay } from '../../services/storage/scan-days';
+import {
+  flattenScanDays,
+  getUtcDay,
+  type ScanDay,
+} from '../../services/storage/scan-days';
 import type { Scan, ScanFilter } from '../../types';
 
 type TimeRange = Pick<ScanFilter, 'from' | 'to'>;
@@ -42,8 +46,8 @@ function matchesFields(scan: Scan, filter: ScanFilter): boolean {
 
 /** Newest first. Reads only the days that `range` covers. */
 export function getScansInRange(scanDays: ScanDay[], range: TimeRange): Scan[] {
-  return getDaysInRange(scanDays, range).flatMap(({ scans }) =>
-    scans.filter(scan => isInRange(scan, range)),
+  return flattenScanDays(getDaysInRange(scanDays, range)).filter(scan =>
+    isInRange(scan, range),
   );
 }
 

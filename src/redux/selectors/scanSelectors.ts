@@ -91,7 +91,7 @@ export const selectRepeatNotice = createSelector(
 export const selectExpiredRecordCounts = createSelector(
   [
     selectScanDays,
-    (state: RootState) => selectIncidents(state),
+    selectIncidents,
     (_state: RootState, retentionDays: number | null, nowMs: number) =>
       getRetentionCutoff(retentionDays, nowMs),
   ],

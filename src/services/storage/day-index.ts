@@ -57,13 +57,16 @@ export function loadDayIndex(
   let days = [...storedDays, ...findUnindexedDays(storage, storedDays, nowMs)];
 
   function saveDays(newDays: CalendarDate[]): void {
-    mainStore.setValue(DAYS_KEY, JSON.stringify(newDays));
+    const json = JSON.stringify(newDays);
+    if (json !== mainStore.getValue(DAYS_KEY)) {
+      mainStore.setValue(DAYS_KEY, json);
+    }
     days = newDays;
   }
 
   return {
     getDays: () => days,
-    addDay: day => saveDays([...days.filter(other => other !== day), day]),
+    addDay: day => saveDays(days.includes(day) ? days : [...days, day]),
     removeDay: day => saveDays(days.filter(other => other !== day)),
   };
 }

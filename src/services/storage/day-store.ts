@@ -22,7 +22,7 @@ export interface DayStore {
    * MMKV leaves a deleted value in its file, so this copies the other values to a
    * new segment and then deletes the old one.
    */
-  eraseValues(keys: Set<string>): void;
+  eraseValues(keys: string[]): void;
   eraseUnreadableSegments(): void;
   /** Removes the day from the index if it has no segment. */
   pruneIndex(): void;
@@ -35,12 +35,19 @@ interface Segment {
 
 type Entry = [key: string, value: string];
 
-// Holds the id of a segment while it is being created. If a kill leaves that
-// segment empty, the next load does not mistake it for a damaged one.
+// Holds the id of a segment while it is being filled, so that the next load can
+// tell an unfinished segment from a damaged one.
 const NEW_SEGMENT_KEY = 'new-segment';
 
-function readEntries(store: KeyValueStore): Entry[] {
-  return store.getKeys().map(key => [key, store.getValue(key) ?? '']);
+function readEntries(
+  store: KeyValueStore,
+  excludedKeys: string[] = [],
+): Entry[] {
+  const excludedKeySet = new Set(excludedKeys);
+  return store
+    .getKeys()
+    .filter(key => !excludedKeySet.has(key))
+    .map(key => [key, store.getValue(key) ?? '']);
 }
 
 function writeEntries(store: KeyValueStore, entries: Entry[]): void {
@@ -69,7 +76,7 @@ export function createDayStore(
     segments.push(segment);
     try {
       writeEntries(segment.store, entries);
-      mainStore.setValue(NEW_SEGMENT_KEY, '');
+      mainStore.deleteValue(NEW_SEGMENT_KEY);
     } catch (error) {
       deleteSegment(segment);
       throw error;
@@ -85,20 +92,36 @@ export function createDayStore(
   function mergeSegments(): Segment | undefined {
     const [target, ...sources] = segments;
     for (const source of sources) {
-      writeEntries(target.store, readEntries(source.store));
+      const missingEntries = readEntries(source.store, target.store.getKeys());
+      writeEntries(target.store, missingEntries);
       deleteSegment(source);
     }
     return target;
   }
 
+  function hasValues(id: string): boolean {
+    return storage.openStore(id, encryptionKey).getKeys().length > 0;
+  }
+
+  /** True for a segment that a kill left empty, or as a partial copy of another. */
+  function isAbandoned(id: string): boolean {
+    return (
+      mainStore.getValue(NEW_SEGMENT_KEY) === id &&
+      (!hasValues(id) ||
+        getExistingIds().some(other => other !== id && hasValues(other)))
+    );
+  }
+
   function loadSegment(id: string): Entry[] {
     try {
+      if (isAbandoned(id)) {
+        storage.deleteStore(id);
+        return [];
+      }
       const store = storage.openStore(id, encryptionKey);
       const entries = readEntries(store);
       if (entries.length > 0) {
         segments.push({ id, store });
-      } else if (mainStore.getValue(NEW_SEGMENT_KEY) === id) {
-        storage.deleteStore(id);
       } else {
         // MMKV reports a damaged or inaccessible file as an empty store.
         unreadableIds.add(id);
@@ -129,9 +152,7 @@ export function createDayStore(
       if (segment === undefined) {
         return;
       }
-      const keptEntries = readEntries(segment.store).filter(
-        ([key]) => !keys.has(key),
-      );
+      const keptEntries = readEntries(segment.store, keys);
       if (keptEntries.length > 0) {
         createSegment(keptEntries);
       }
@@ -147,7 +168,7 @@ export function createDayStore(
 
     pruneIndex() {
       if (segments.length === 0 && getExistingIds().length === 0) {
-        mainStore.deleteValue(NEW_SEGMENT_KEY);
+        dayIndex.removeDay(day);
       }
     },
   };

@@ -1,5 +1,5 @@
 import type { CalendarDate, Incident, Scan } from '../../types';
-import { getUtcDay, type ScanDay } from './scan-days';
+import { flattenScanDays, getUtcDay, type ScanDay } from './scan-days';
 
 export const SCAN_KEY_PREFIX = 'scan:';
 const INCIDENT_KEY_PREFIX = 'incident:';
@@ -81,8 +81,8 @@ export function getRecordChanges(
   const [oldDays, newDays] = trimSharedItems(before.scanDays, after.scanDays);
   return [
     ...diffRecords(
-      oldDays.flatMap(({ scans }) => scans),
-      newDays.flatMap(({ scans }) => scans),
+      flattenScanDays(oldDays),
+      flattenScanDays(newDays),
       locateScan,
     ),
     ...diffRecords(before.incidents, after.incidents, locateIncident),

@@ -107,7 +107,7 @@ export function createRecordStore(context: StorageContext): RecordStore {
     }
     // Only deletions remain in `changes`.
     if (changes.size > 0) {
-      dayStore.eraseValues(new Set(changes.keys()));
+      dayStore.eraseValues([...changes.keys()]);
     }
     dayStore.pruneIndex();
   }

@@ -38,3 +38,8 @@ export function groupScansByDay(scans: Scan[]): ScanDay[] {
   }
   return scanDays;
 }
+
+export function flattenScanDays(scanDays: ScanDay[]): Scan[] {
+  // `concat` copies whole arrays, which is much faster than `flatMap`.
+  return ([] as Scan[]).concat(...scanDays.map(({ scans }) => scans));
+}
