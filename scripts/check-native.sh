@@ -27,7 +27,7 @@ build_bundle() {
   local platform=$1 entry_file=$2 is_dev=$3 bundle_file=$4
   npx react-native bundle --platform "$platform" --entry-file "$entry_file" \
     --dev "$is_dev" --minify false --bundle-output "$bundle_file" \
-    --sourcemap-output "$bundle_file.map" --sourcemap-sources-root "$(pwd -P)"
+    --sourcemap-output "$bundle_file.map"
 }
 
 run_step 'Autolinking' node scripts/check-autolinking.js

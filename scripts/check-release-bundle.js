@@ -1,16 +1,20 @@
 // Usage: node scripts/check-release-bundle.js SOURCE_MAP
-// The paths in SOURCE_MAP must be relative to the project root.
 const assert = require('node:assert/strict');
 const { readFileSync } = require('node:fs');
+const path = require('node:path');
 
-const { sources } = JSON.parse(readFileSync(process.argv[2], 'utf8'));
+const projectRoot = path.join(__dirname, '..');
+const sourceMap = JSON.parse(readFileSync(process.argv[2], 'utf8'));
+const modulePaths = sourceMap.sources.map(sourcePath =>
+  path.relative(projectRoot, sourcePath),
+);
 
 assert(
-  sources.includes('App.tsx'),
-  'The source map has no App.tsx, so its paths are not relative to the project root.',
+  modulePaths.includes('App.tsx'),
+  `The source map does not list App.tsx under ${projectRoot}.`,
 );
 assert.deepEqual(
-  sources.filter(sourcePath => /^(dev|test)\//.test(sourcePath)),
+  modulePaths.filter(modulePath => /^(dev|test)\//.test(modulePath)),
   [],
   'The release bundle contains modules from dev/ or test/.',
 );
