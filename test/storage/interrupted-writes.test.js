@@ -173,3 +173,20 @@ test('a copy that was damaged by a kill does not replace its original', async ()
   expect(app.getScanIds()).toEqual(['kept']);
   expect(app.getStatus().hasLoadFailed).toBe(false);
 });
+
+test('a new segment inherits no key from a half-deleted store', async () => {
+  const app = await launchStore();
+  jest
+    .spyOn(app.devices.storage, 'openStore')
+    .mockImplementationOnce(storeId => {
+      const store = openRawStore(app.devices, storeId);
+      store.setValue('invalid-key', '');
+      return store;
+    });
+
+  await app.saveActions(addScan(createScan('guest')));
+
+  expect(openRawStore(app.devices, 'records-2027-01-09-a').getKeys()).toEqual([
+    'scan:guest',
+  ]);
+});

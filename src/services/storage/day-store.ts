@@ -65,6 +65,17 @@ export function createDayStore(
     return getSegmentIds(day).filter(id => storage.hasStore(id));
   }
 
+  function createEmptyStore(id: string): KeyValueStore {
+    const store = storage.openStore(id, encryptionKey);
+    if (store.getKeys().length === 0) {
+      return store;
+    }
+    // A kill inside `deleteStore` can leave MMKV's checksum file, with which a new
+    // store of the same id decodes to invalid keys.
+    storage.deleteStore(id);
+    return storage.openStore(id, encryptionKey);
+  }
+
   function createSegment(entries: Entry[]): void {
     const id = getSegmentIds(day).find(other => !storage.hasStore(other));
     if (id === undefined) {
@@ -72,7 +83,7 @@ export function createDayStore(
     }
     dayIndex.addDay(day);
     mainStore.setValue(NEW_SEGMENT_KEY, id);
-    const segment = { id, store: storage.openStore(id, encryptionKey) };
+    const segment = { id, store: createEmptyStore(id) };
     segments.push(segment);
     try {
       writeEntries(segment.store, entries);
