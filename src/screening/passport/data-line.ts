@@ -1,13 +1,11 @@
-import { hasValidCheckDigit } from './check-digit';
-import { applyMask, repairField } from './field-repair';
+import {
+  createCheckedField,
+  isFieldValid,
+  type CheckedField,
+} from './checked-field';
+import { applyMask, hasDoubledPair, repairField } from './field-repair';
+import { readOptionalData } from './optional-data';
 import { readNumberField } from './passport-number';
-
-export interface CheckedField {
-  /** The repaired characters, followed by their check digit. */
-  text: string;
-  /** False if a repair or the alignment could be the cause of a mismatch. */
-  isReliable: boolean;
-}
 
 /** The lower line of a TD3 zone. An unread field is null. */
 export interface DataLine {
@@ -27,11 +25,11 @@ const COUNTRY_MASK = 'AAA';
 // Fillers stand for the unknown parts of a birth date.
 const DOB_MASK = '??????#';
 const EXPIRY_MASK = '#######';
-const OPTIONAL_DATA_LENGTH = 14;
 // M, F, X or a filler, and the letters that they are misread as.
 const SEX_MARKER = /[MFX<HNWEPK]/;
 // Germany's code is the letter D and two fillers.
 const GERMAN_CODE = /^[D0O]<<$|^D[<KLC]+$/;
+const SHORT_GERMAN_CODE = /^.{10}D<(?=[\dO])/;
 
 /** Where the leading fields end, if each is exact or has one doubled character. */
 const ALIGNMENTS = [0, 1].flatMap(numberExcess =>
@@ -44,13 +42,6 @@ const ALIGNMENTS = [0, 1].flatMap(numberExcess =>
     }),
   ),
 );
-
-/** O for 0 is the only repair that is certain enough to support a flag. */
-function createField(text: string, recognizedText: string): CheckedField {
-  const isReliable =
-    text.replace(/O/g, '0') === recognizedText.replace(/O/g, '0');
-  return { text, isReliable };
-}
 
 function readLeadingFields(
   line: string,
@@ -67,29 +58,25 @@ function readLeadingFields(
   }
   const numberText = line.slice(0, numberEnd);
   const number = readNumberField(numberText, nationality);
-  return {
-    nationality,
-    number: number === null ? null : createField(number, numberText),
-    dob: createField(dob, dobText),
-  };
-}
-
-/** `text` runs from the end of the expiry field to the composite check digit. */
-function readOptionalData(text: string): CheckedField | null {
-  if (/^[<KLCSE]*(0|O|[<KLC])$/.test(text)) {
-    return { text: '<'.repeat(OPTIONAL_DATA_LENGTH) + '0', isReliable: true };
-  }
-  const checkDigit = applyMask(text.slice(-1), '#');
-  const literal = text.slice(0, -1);
-  const hasExactLength = literal.length === OPTIONAL_DATA_LENGTH;
-  const data =
-    hasExactLength && hasValidCheckDigit(literal + checkDigit)
-      ? literal
-      : literal.replace(/<[<KLC]*$/, '');
-  if (checkDigit === null || data.length > OPTIONAL_DATA_LENGTH) {
+  // A digit at an end of the country code may belong to the adjacent field.
+  const isNumberAligned = !/^\d/.test(countryText);
+  const isDobAligned = !/\d$/.test(countryText);
+  const mayBeShiftedLeft = !isNumberAligned && dobText.length > DOB_MASK.length;
+  const mayBeShiftedRight =
+    number === null &&
+    numberEnd > NUMBER_FIELD_LENGTH &&
+    !/\d$/.test(numberText);
+  if (mayBeShiftedLeft || mayBeShiftedRight) {
     return null;
   }
-  return createField(data.padEnd(OPTIONAL_DATA_LENGTH, '<') + checkDigit, text);
+  return {
+    nationality,
+    number:
+      number === null
+        ? null
+        : createCheckedField(number, numberText, isNumberAligned),
+    dob: createCheckedField(dob, dobText, isDobAligned),
+  };
 }
 
 /** Reads the fields in `text`, which follows the sex marker. */
@@ -98,50 +85,61 @@ function readTrailingFields(
   { number, dob }: LeadingFields,
 ): Omit<DataLine, keyof LeadingFields> | null {
   const expiryText = text.slice(0, EXPIRY_MASK.length);
-  const expiry = applyMask(expiryText, EXPIRY_MASK);
-  if (expiry === null) {
+  const repairedExpiry = applyMask(expiryText, EXPIRY_MASK);
+  if (repairedExpiry === null) {
     return null;
   }
   const remainder = text.slice(EXPIRY_MASK.length);
   const optionalData = readOptionalData(remainder.slice(0, -1));
   // A character added to or lost from the expiry field shifts the optional data.
-  const isAligned =
+  const isExpiryAligned =
     remainder.startsWith('<') ||
-    (optionalData !== null && hasValidCheckDigit(optionalData.text));
+    (isFieldValid(optionalData) && optionalData?.isReliable === true);
+  if (!isExpiryAligned && hasDoubledPair(expiryText + remainder.charAt(0))) {
+    return null;
+  }
+  const expiry = createCheckedField(
+    repairedExpiry,
+    expiryText,
+    isExpiryAligned,
+  );
+
   const compositeDigit = applyMask(remainder.slice(-1), '#');
-  const isComplete = number && optionalData && compositeDigit;
-  return {
-    expiry: isAligned
-      ? createField(expiry, expiryText)
-      : { text: expiry, isReliable: false },
-    optionalData,
-    composite: isComplete
-      ? {
-          text:
-            number.text +
-            dob.text +
-            expiry +
-            optionalData.text +
-            compositeDigit,
-          // A lone 0 after the fillers may be a line that lost its last digit.
-          isReliable: /([\dO]{2}|<[1-9])$/.test(remainder),
-        }
-      : null,
+  const endsInFiller = /[<KLC]S?$/.test(remainder);
+  if (
+    number === null ||
+    optionalData === null ||
+    compositeDigit === null ||
+    endsInFiller
+  ) {
+    return { expiry, optionalData, composite: null };
+  }
+  const composite = {
+    text:
+      number.text + dob.text + expiry.text + optionalData.text + compositeDigit,
+    // A lone 0 after the fillers may be a line that lost its last digit.
+    isReliable: optionalData.isReliable && /([\dO]\d|<[1-9])$/.test(remainder),
   };
+  return { expiry, optionalData, composite };
 }
 
 /**
  * Parses a normalized line. Returns null if it is no data line, or if its
  * fields can be aligned in ways that give different values.
  */
-export function parseDataLine(line: string): DataLine | null {
+export function parseDataLine(text: string): DataLine | null {
+  const line = text.replace(SHORT_GERMAN_CODE, '$&<');
   const candidates = ALIGNMENTS.flatMap(alignment => {
-    const leading =
-      SEX_MARKER.test(line.charAt(alignment.dobEnd)) &&
-      readLeadingFields(line, alignment);
-    const trailing =
-      leading && readTrailingFields(line.slice(alignment.dobEnd + 1), leading);
-    return leading && trailing ? [{ ...leading, ...trailing }] : [];
+    const hasSexMarker = SEX_MARKER.test(line.charAt(alignment.dobEnd));
+    const leading = hasSexMarker ? readLeadingFields(line, alignment) : null;
+    if (leading === null) {
+      return [];
+    }
+    const trailing = readTrailingFields(
+      line.slice(alignment.dobEnd + 1),
+      leading,
+    );
+    return trailing === null ? [] : [{ ...leading, ...trailing }];
   });
   const withNumber = candidates.filter(candidate => candidate.number !== null);
   const preferred = withNumber.length > 0 ? withNumber : candidates;

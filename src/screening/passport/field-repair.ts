@@ -38,6 +38,12 @@ const DOUBLED_PAIRS = new Set(
     .flatMap(pair => [pair, pair[1] + pair[0]]),
 );
 
+export function hasDoubledPair(text: string): boolean {
+  return [...text].some((_, index) =>
+    DOUBLED_PAIRS.has(text.slice(index, index + 2)),
+  );
+}
+
 /** Returns null unless every character is allowed by `mask` or has a replacement. */
 export function applyMask(text: string, mask: string): string | null {
   if (text.length !== mask.length) {
@@ -71,11 +77,13 @@ export function repairField(text: string, mask: string): string | null {
   const results = new Set<string | null>();
   for (let index = 0; index < mask.length; index++) {
     const pair = text.slice(index, index + 2);
-    if (DOUBLED_PAIRS.has(pair)) {
-      for (const character of pair) {
-        const merged = text.slice(0, index) + character + text.slice(index + 2);
-        results.add(applyMask(merged, mask));
-      }
+    const { allowed } = CHARACTER_CLASSES[mask[index]];
+    const characters = DOUBLED_PAIRS.has(pair) ? [...pair] : [];
+    for (const kept of characters.filter(character =>
+      allowed.test(character),
+    )) {
+      const merged = text.slice(0, index) + kept + text.slice(index + 2);
+      results.add(applyMask(merged, mask));
     }
   }
   results.delete(null);

@@ -1,4 +1,5 @@
 import { applyMask } from './field-repair';
+import { isNameFieldExact } from './name-field';
 
 /** The upper line of a TD3 zone. */
 export interface NameLine {
@@ -10,7 +11,7 @@ export interface NameLine {
 const MIN_LINE_LENGTH = 10;
 // A filler, or a run of the letters that fillers are misread as.
 const FILLER_EVIDENCE = /<|[KLC]{6}/;
-const GERMAN_HEADER = /^P.[KL]?D(<[KL]+<|[<KLC]{2})/;
+const GERMAN_HEADER = /^P.[KL]?D(<[KL]+<|[<KLCS]<|<K?|[KLC]{2})/;
 const ANY_HEADER = /^P.([A-Z]{3})(?=.*<<)/;
 
 function parseGermanLine(line: string): NameLine | null {
@@ -54,4 +55,19 @@ export function findNameLine(
     ...candidates.map(line => parseGermanLine(line) ?? parseAnyLine(line)),
   ];
   return nameLines.find(nameLine => nameLine !== null) ?? null;
+}
+
+/**
+ * Keeps the `nameLines` with the most credible issuer. No check digit covers the
+ * issuer, but `nationality` usually repeats it.
+ */
+export function selectByIssuer(
+  nameLines: NameLine[],
+  nationality: string,
+): NameLine[] {
+  const preferred =
+    nameLines.find(({ issuer }) => issuer === nationality) ??
+    nameLines.find(({ text }) => isNameFieldExact(text)) ??
+    nameLines[0];
+  return nameLines.filter(({ issuer }) => issuer === preferred.issuer);
 }

@@ -6,11 +6,13 @@ import {
 } from './checksum-evidence';
 import type { DataLine } from './data-line';
 import { readHolderName } from './holder-name';
+import { selectByIssuer } from './name-line';
 import { createPassportReading, type ConclusiveLine } from './passport-reading';
 import { parseZoneFrame, type ZoneFrame } from './zone-frame';
 
 /** How many frames, from the zone's first sighting, an ambiguous name may take. */
 const MAX_NAME_FRAME_COUNT = 3;
+const MAX_RETAINED_FRAME_COUNT = 16;
 
 /**
  * Reads a passport's machine-readable zone from the text of consecutive frames.
@@ -19,7 +21,7 @@ const MAX_NAME_FRAME_COUNT = 3;
 export function createPassportCapture(
   today: CalendarDate,
 ): TextCapture<ParsedDocument> {
-  const frames: ZoneFrame[] = [];
+  let frames: ZoneFrame[] = [];
   let frameCount = 0;
   let conclusiveLine: ConclusiveLine | null = null;
   let result: ParsedDocument | null = null;
@@ -29,26 +31,32 @@ export function createPassportCapture(
   }
 
   function evaluateDataLine(dataLine: DataLine): ConclusiveLine | null {
-    const lines = findFramesOfPassport(dataLine).map(frame => frame.dataLine);
-    const mismatches = findConfirmedMismatches(dataLine, lines);
+    const mismatches = findConfirmedMismatches(
+      dataLine,
+      findFramesOfPassport(dataLine),
+    );
     const isConclusive = mismatches.length > 0 || isLineConsistent(dataLine);
     return isConclusive ? { dataLine, mismatches } : null;
   }
 
   function createResult(line: ConclusiveLine): ParsedDocument | null {
     const passportFrames = findFramesOfPassport(line.dataLine);
-    const nameLines = passportFrames.flatMap(frame => frame.nameLine ?? []);
+    const nameLines = selectByIssuer(
+      passportFrames.flatMap(frame => frame.nameLine ?? []),
+      line.dataLine.nationality,
+    );
     if (nameLines.length === 0) {
       return null;
     }
     const { isAmbiguous, ...name } = readHolderName(
-      nameLines.map(nameLine => nameLine.text),
+      nameLines,
       passportFrames.flatMap(frame => frame.printedWords),
     );
-    if (isAmbiguous && frameCount < MAX_NAME_FRAME_COUNT) {
+    const isFlagged = line.mismatches.length > 0;
+    if (isAmbiguous && !isFlagged && frameCount < MAX_NAME_FRAME_COUNT) {
       return null;
     }
-    const { issuer } = nameLines[0];
+    const [{ issuer }] = nameLines;
     return createPassportReading(line, { issuer, ...name }, today);
   }
 
@@ -59,7 +67,7 @@ export function createPassportCapture(
       }
       const frame = parseZoneFrame(frameText);
       if (frame !== null) {
-        frames.push(frame);
+        frames = [...frames, frame].slice(-MAX_RETAINED_FRAME_COUNT);
         conclusiveLine ??= evaluateDataLine(frame.dataLine);
       }
       if (frames.length > 0) {

@@ -2,6 +2,7 @@ import { hasValidCheckDigit } from './check-digit';
 import { applyMask, repairField } from './field-repair';
 
 const ANY_NUMBER_MASK = '*********#';
+const DOUBLED_FILLER = /^(.{8}<)[<KLC](?=.$)/;
 
 /** The countries that use each mask of a number and its check digit. */
 const COUNTRIES_BY_MASK = {
@@ -24,27 +25,42 @@ const MASK_BY_COUNTRY = new Map(
   ),
 );
 
-/**
- * Reads the number and its check digit. A number may hold letters, so a letter
- * becomes a digit only where the format of `country` rules the letter out.
- * Where the format is unknown, that is an O between two digits.
- */
-export function readNumberField(text: string, country: string): string | null {
-  const literal = applyMask(text, ANY_NUMBER_MASK);
-  if (literal !== null && hasValidCheckDigit(literal)) {
-    return literal;
-  }
+/** Whether `text` is a number and check digit in the format known for `country`. */
+export function hasKnownNumberFormat(text: string, country: string): boolean {
   const mask = MASK_BY_COUNTRY.get(country);
-  if (mask !== undefined) {
-    return repairField(text, mask) ?? literal;
-  }
-  return literal?.replace(/(\d)O(?=\d.)/g, (_, digit) => `${digit}0`) ?? null;
+  return mask !== undefined && applyMask(text, mask) === text;
 }
 
 /**
- * Returns one spelling for all readings of a number field. G and 6, L and 1,
- * S and 8, and K and a filler resemble each other and are equal modulo 10, so
- * no check digit tells them apart.
+ * A number may hold letters, so a letter becomes a digit only where the format
+ * of `country` rules it out. In an unknown format, that is an O between digits.
+ */
+function repairNumber(text: string, country: string): string | null {
+  const mask = MASK_BY_COUNTRY.get(country);
+  if (mask !== undefined) {
+    return repairField(text, mask);
+  }
+  const repaired = text.replace(/\dO+(?=\d.)/g, run => run.replace(/O/g, '0'));
+  return applyMask(repaired, ANY_NUMBER_MASK);
+}
+
+/**
+ * Reads the number and its check digit. A number that matches as recognized is
+ * accepted in any format, since countries change theirs.
+ */
+export function readNumberField(text: string, country: string): string | null {
+  const field = text.replace(DOUBLED_FILLER, '$1');
+  const readings = [
+    repairNumber(field, country),
+    applyMask(field, ANY_NUMBER_MASK),
+  ].filter(reading => reading !== null);
+  return readings.find(hasValidCheckDigit) ?? readings[0] ?? null;
+}
+
+/**
+ * Returns one spelling for all consistent readings of a number field. No check
+ * digit tells G from 6, L from 1, S from 8 or K from a filler, which are equal
+ * modulo 10, and two misreads of 0 as O can cancel out.
  */
 export function getCanonicalNumber(numberField: string): string | null {
   const canonicalNumber = numberField
@@ -52,6 +68,7 @@ export function getCanonicalNumber(numberField: string): string | null {
     .replace(/[<K]+$/, '')
     .replace(/G/g, '6')
     .replace(/L/g, '1')
+    .replace(/O/g, '0')
     .replace(/S/g, '8');
   return canonicalNumber || null;
 }

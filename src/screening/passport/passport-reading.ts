@@ -5,7 +5,8 @@ import type {
   Flag,
   ParsedDocument,
 } from '../types';
-import { isFieldValid, type FieldName } from './checksum-evidence';
+import { isFieldValid } from './checked-field';
+import type { FieldName } from './checksum-evidence';
 import type { DataLine } from './data-line';
 import { getCanonicalNumber } from './passport-number';
 
@@ -53,39 +54,40 @@ function describeMismatches(mismatches: FieldName[]): string {
     : `The ${labels.join(', ')} and ${lastLabel} do not match their check digits`;
 }
 
+function flagImpossibleDates(
+  dob: CalendarDate | null,
+  expiry: CalendarDate | null,
+): Flag[] {
+  if (dob !== null && expiry !== null) {
+    return [];
+  }
+  const detail =
+    dob === null && expiry === null
+      ? 'Both dates are incomplete or impossible: check the printed dates'
+      : `${dob === null ? 'Birth' : 'Expiry'} date is incomplete or impossible: check the printed date`;
+  return [{ code: 'PARSE_ERROR', detail }];
+}
+
 export function createPassportReading(
   { dataLine, mismatches }: ConclusiveLine,
   holder: Pick<DocumentFields, 'issuer' | 'firstName' | 'lastName'>,
   today: CalendarDate,
 ): ParsedDocument {
   // A mismatch that is not confirmed may be a misread, so its field is unread.
-  const [numberText, dobText, expiryText] = (
-    ['number', 'dob', 'expiry'] as const
-  ).map(name =>
+  const getFieldText = (name: FieldName) =>
     isFieldValid(dataLine[name]) || mismatches.includes(name)
       ? dataLine[name]?.text
-      : undefined,
-  );
+      : undefined;
+  const numberText = getFieldText('number');
+  const dobText = getFieldText('dob');
+  const expiryText = getFieldText('expiry');
   const dob = dobText ? parseBirthDate(dobText, today) : null;
   const expiry = expiryText ? parseZoneDate(expiryText, EXPIRY_CENTURY) : null;
 
-  const flags: Flag[] = [];
-  if (mismatches.length > 0) {
-    flags.push({
-      code: 'CHECKSUM_FAIL',
-      detail: describeMismatches(mismatches),
-    });
-  }
-  if (dob === null || expiry === null) {
-    const labels = [
-      dob ? [] : FIELD_LABELS.dob,
-      expiry ? [] : FIELD_LABELS.expiry,
-    ].flat();
-    flags.push({
-      code: 'PARSE_ERROR',
-      detail: `Could not read the ${labels.join(' or ')}. Check the printed page.`,
-    });
-  }
+  const flags: Flag[] =
+    mismatches.length > 0
+      ? [{ code: 'CHECKSUM_FAIL', detail: describeMismatches(mismatches) }]
+      : flagImpossibleDates(dob, expiry);
   return {
     reading: { docType: 'passport', ...holder, dob, expiry, flags },
     documentNumber: numberText ? getCanonicalNumber(numberText) : null,

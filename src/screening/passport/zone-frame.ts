@@ -1,4 +1,5 @@
 import { parseDataLine, type DataLine } from './data-line';
+import { isNameFieldExact } from './name-field';
 import { findNameLine, type NameLine } from './name-line';
 
 /** What is kept of one frame's text. */
@@ -7,6 +8,8 @@ export interface ZoneFrame {
   nameLine: NameLine | null;
   /** The words printed outside the zone that also occur in `nameLine`. */
   printedWords: string[];
+  /** Whether the name line shows no misread, which is a measure of the frame's quality. */
+  isWellFormed: boolean;
 }
 
 // Several times the text of two passport pages.
@@ -14,14 +17,26 @@ const MAX_FRAME_LENGTH = 8192;
 // A zone line has 44 characters, but runs of fillers are read at any length.
 const MAX_LINE_LENGTH = 72;
 
+/**
+ * A guillemet stands for one filler or for two. The count matters only where it
+ * is the separator of the names, or the two fillers of Germany's code.
+ */
+function replaceGuillemets(line: string): string {
+  const hasSeparator = /.{5}[<«]{2}[A-Z]*[AEIOUY]/.test(line);
+  const separated = hasSeparator
+    ? line
+    : line.replace(/(.{4}[A-Z])«(?=[A-Z])/, '$1<<');
+  return separated.replace(/«/g, '<');
+}
+
 /** Reduces `line` to the zone's alphabet: A to Z, digits and the filler. */
 function normalizeLine(line: string): string {
-  return line
+  const reduced = line
     .normalize('NFKD')
     .toUpperCase()
-    .replace(/[«≪]/g, '<<')
-    .replace(/[‹〈≤]/g, '<')
-    .replace(/[^A-Z\d<]/g, '');
+    .replace(/[‹≤]/g, '<')
+    .replace(/[^A-Z\d<«]/g, '');
+  return reduced.includes('«') ? replaceGuillemets(reduced) : reduced;
 }
 
 /** Separates the zone's lines where a recognizer joined them with a space. */
@@ -31,9 +46,10 @@ function splitJoinedLines(line: string): string[] {
 }
 
 function findPrintedWords(lines: string[], nameText: string): string[] {
-  return lines
+  const words = lines
     .filter(line => !normalizeLine(line).includes('<'))
-    .flatMap(line => line.split(/[\s,-]+/))
+    .flatMap(line => line.split(/[\s,-]+/));
+  return [...new Set(words)]
     .map(normalizeLine)
     .filter(word => word.length > 1 && nameText.includes(word));
 }
@@ -54,5 +70,6 @@ export function parseZoneFrame(frameText: string): ZoneFrame | null {
   const [dataLine] = dataLines;
   const nameLine = findNameLine(normalizedLines, dataLine.nationality);
   const printedWords = nameLine ? findPrintedWords(lines, nameLine.text) : [];
-  return { dataLine, nameLine, printedWords };
+  const isWellFormed = nameLine !== null && isNameFieldExact(nameLine.text);
+  return { dataLine, nameLine, printedWords, isWellFormed };
 }
