@@ -51,6 +51,7 @@ describe('edit distance', () => {
   test.each([
     ['KESTREL', 'KASTRAL', []],
     ['KESTREL', 'KASTRAN', MISMATCH],
+    ['KESTREL', 'WU', MISMATCH],
     ['LI', 'LIAN', []],
     ['LI', 'LIANG', MISMATCH],
   ])('%s printed as %s gives %j', (lastName, printed, expected) => {
@@ -83,6 +84,7 @@ describe('forms of one name', () => {
     ['kestrel\nmarta', 'Marta', 'Kestrel'],
     ['McKAY\nJ0SE', 'JOSE', 'MCKAY'],
     ['1 KESTREL\n2 MARTA LANE', 'MARTA', 'KESTREL'],
+    ['Ee, MARTA KESTREL', 'MARTA', 'KESTREL'],
     ['MARTA ST CYR', 'MARTA', 'ST CYR'],
   ])('%j matches %s %s', (name, firstName, lastName) => {
     expect(scanCard({ name }, { firstName, lastName })).toEqual([]);
@@ -138,6 +140,8 @@ describe("the barcode's name elsewhere on the card", () => {
     ['KESTREL', { address: '1 KESTREL LANE\nDAYTON, OH 45402' }],
     ['KESTREL', { address: '418 LINDEN AVE\nKESTREL, OH 45402' }],
     ['KESTREL', { address: '418 LINDEN AVE\nKESTREL\nOH 45402' }],
+    ['KESTREL', { address: 'KESTREL WAY\nDONOR\nDAYTON, OH 45402' }],
+    ['KESTREL', { address: 'KESTREL, 45402' }],
     ['BROWN', { footer: 'EYES BROWN' }],
     ['WASHINGTON', { heading: 'WASHINGTON' }],
   ])('%s in %j is not the printed name', (lastName, frame) => {
@@ -155,6 +159,15 @@ describe("the barcode's name elsewhere on the card", () => {
 
   test('an unlabelled word before the first name is inconclusive', () => {
     expect(scanCard({ name: 'EXCELSIOR MARTA KESTREL' })).toBeNull();
+  });
+
+  test('a city without its state and ZIP code does not pass as the surname', () => {
+    expect(
+      scanCard({
+        name: 'OSPREY\nMARTA',
+        address: '418 LINDEN AVE\nDONOR\nKESTREL,',
+      }),
+    ).toBeNull();
   });
 
   test('a name between the first and last words is inconclusive', () => {

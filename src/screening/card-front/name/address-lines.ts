@@ -1,16 +1,23 @@
+import { NAME_LIKE_STREET_TYPES } from './card-vocabulary';
+
+const NAME_LIKE_TYPE = [...NAME_LIKE_STREET_TYPES].join('|');
+
 const STREET_PATTERNS = [
   // A house number that is too long to be a field number, then a word.
   /(?:^|[^\w/.-])(?<!\d{3} )\d{3,5} (?:[NSEW]\.? )?(?!E[VY]ES|HAIR|LBS|SEX|WGT)[A-Z]{3}/i,
   // A street type that is not also a name, and not the start of one (ST CYR).
   /[A-Z]{2} (?:AVE|AVENUE|BLVD|CIR|CRES|CT|DR|DRIVE|HWY|LN|PKWY|PL|RD|ROAD|ST)\b(?!\.? ?[A-Z]{3})/i,
   // A street type that is also a name, after a number that is not field 1 or 2.
-  /(?:^| )(?:\d{2,5}|[3-9])(?:TH|,)? (?:\S+ ){0,3}(?:CIRCLE|COURT|LANE|PLACE|RUE|STREET|TERRACE|TRAIL|WAY)\b/i,
+  new RegExp(
+    `(?:^| )(?:\\d{2,5}|[3-9])(?:TH|,)? (?:\\S+ ){0,3}(?:${NAME_LIKE_TYPE})\\b`,
+    'i',
+  ),
   /\b(?:APT|BOX|UNIT)\W*\d/i,
 ];
 
-// A state and a ZIP code, or a Canadian postal code.
+// A ZIP code after a state or a comma, or a Canadian postal code.
 const CITY_PATTERN =
-  /[A-Z]{2}(?:[,.] ?| )\w{2,3},? \d{5}(?:-\d{4})?\b|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/i;
+  /[A-Z]{2}(?:(?:[,.] ?| )\w{2,3},?|,) \d{5}(?:-\d{4})?\b|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/i;
 
 const TITLE_CASE_STREET = /\d(?:[a-z]{2})? (?:[NSEW] )?[A-Z][a-z]/;
 

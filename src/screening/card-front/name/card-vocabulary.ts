@@ -12,7 +12,9 @@ export const FIRST_NAME_LABELS = createWordSet(
   '2 FN FIRST FIRSTNAME GIVEN PRENOM PRENOMS',
 );
 
-export const FULL_NAME_LABELS = createWordSet('NAME NAMES NOM NOMS NOMBRE');
+export const FULL_NAME_LABELS = createWordSet(
+  'NAME NAMES NOM NOMS NAMENOM NOMBRE',
+);
 
 /** Labels whose value can be a word, as in EYES BROWN. */
 export const WORD_FIELD_LABELS = createWordSet(`
@@ -37,6 +39,15 @@ export const HEADING_WORDS = createWordSet(`
   DIRECTOR FEDERAL LIMITS VALID MOTOR VEHICLE VEHICLES CORRECTIVE LENSES
   MEDICAL THE OF FOR AND NOT ONLY WITH MUST
 `);
+
+export const NAME_LIKE_STREET_TYPES = createWordSet(
+  'CIRCLE COURT LANE PLACE RUE STREET TERRACE TRAIL WAY',
+);
+
+/** Common names that are as short as recognition noise. */
+export const SHORT_NAMES = createWordSet(
+  'AL BO DO ED HO HU JO KO LE LI LO LU LY MA NG OH SU TY VO VU WU XU YI YU',
+);
 
 export const JURISDICTION_NAMES = createWordSet(`
   ALABAMA ALASKA ARIZONA ARKANSAS CALIFORNIA COLORADO CONNECTICUT DELAWARE

@@ -1,8 +1,10 @@
 import type { FieldComparison } from '../field-comparison';
 import type { EncodedName } from './encoded-name';
+import { listFieldPairCandidates } from './field-pair-candidates';
 import { joinLetters, trimStrayWords } from './match-name-part';
-import { listNameCandidates, type NameCandidate } from './name-candidates';
+import type { NameCandidate } from './name-candidate';
 import { findNameFields } from './name-fields';
+import { listSingleFieldCandidates } from './single-field-candidates';
 
 /** The evidence that a candidate is the printed name. */
 const SCORES = {
@@ -105,10 +107,10 @@ export function compareName(
   encoded: EncodedName,
   context: FrameContext,
 ): FieldComparison {
-  const candidates = listNameCandidates(
-    findNameFields(lines, encoded),
-    encoded,
-  );
+  const fields = findNameFields(lines, encoded);
+  const candidates = fields
+    .flatMap(field => listSingleFieldCandidates(field, encoded))
+    .concat(listFieldPairCandidates(fields, encoded));
   const mismatches = candidates.filter(
     candidate => isMismatch(candidate) && isIdentified(candidate, context),
   );

@@ -1,5 +1,9 @@
 import { findAddressLines, type AddressLines } from './address-lines';
-import { JURISDICTION_NAMES } from './card-vocabulary';
+import {
+  JURISDICTION_NAMES,
+  NAME_LIKE_STREET_TYPES,
+  SHORT_NAMES,
+} from './card-vocabulary';
 import type { EncodedName } from './encoded-name';
 import { isStrayWord, joinLetters } from './match-name-part';
 import { tokenizeLine, type Token } from './tokenize-line';
@@ -10,7 +14,9 @@ import { joinWrappedRuns } from './wrapped-runs';
 export interface NameField extends WordRun {
   /** True when it may be a heading, an address, a signature or a fragment. */
   isAmbiguous: boolean;
+  /** True for the one field that directly precedes the address. */
   isAboveAddress: boolean;
+  isBelowAddress: boolean;
 }
 
 // These bound the number of name candidates per frame.
@@ -32,14 +38,26 @@ function limitRuns(runs: WordRun[]): WordRun[] {
     });
 }
 
-/** Stray words, unless one is labelled or may be a misread of a short name. */
+/** Stray words, unless one is labelled or resembles a short name. */
 function isNoise({ words, label }: WordRun, encoded: EncodedName): boolean {
   const canBeName = ({ letters }: Token) =>
     (label !== null && letters.length > 1) ||
+    SHORT_NAMES.has(letters) ||
     [...encoded.words].some(
       word => word.length === letters.length && word[0] === letters[0],
     );
   return words.every(isStrayWord) && !words.some(canBeName);
+}
+
+/** True for the barcode's last name followed by a street type. */
+function isLastNameAsStreet(words: Token[], { last }: EncodedName): boolean {
+  const letters = words.map(word => word.letters);
+  const streetType = letters.pop() ?? '';
+  return (
+    NAME_LIKE_STREET_TYPES.has(streetType) &&
+    !last.words.includes(streetType) &&
+    letters.some(word => last.words.includes(word))
+  );
 }
 
 function isAmbiguousRun(
@@ -65,15 +83,13 @@ function printsNameInCapitals(
   address: AddressLines,
   encoded: EncodedName,
 ): boolean {
-  const isBelowAddress = ({ lineIndex }: NameField) =>
-    address.startIndex >= 0 && lineIndex > address.startIndex;
   return fields
     .filter(field => field.isUpperCase && !field.isAmbiguous)
     .some(
       field =>
         field.label !== null ||
         field.words.some(word => encoded.words.has(word.letters)) ||
-        (!address.isTitleCase && !isBelowAddress(field)),
+        (!address.isTitleCase && !field.isBelowAddress),
     );
 }
 
@@ -89,12 +105,16 @@ export function findNameFields(
       : tokenizeLine(line, encoded.words),
   );
   const runs = limitRuns(
-    findWordRuns(tokenLines).filter(run => !isNoise(run, encoded)),
+    findWordRuns(tokenLines).filter(
+      run => !isNoise(run, encoded) && !isLastNameAsStreet(run.words, encoded),
+    ),
   );
   const fields = joinWrappedRuns(runs, encoded).map(run => ({
     ...run,
     isAmbiguous: isAmbiguousRun(run, address, encoded),
     isAboveAddress: false,
+    isBelowAddress:
+      address.startIndex >= 0 && run.lineIndex > address.startIndex,
   }));
 
   // Beside a name in capitals, other text is a signature or a label.
