@@ -112,7 +112,7 @@ test('no repair makes an altered zone fit its check digits', () => {
         const characters = applyMisreads(alteredLine, misreads);
         fc.pre(dataLine[index] !== '<');
         fc.pre(findOracleMismatches([nameLine, alteredLine]).length > 0);
-        fc.pre(!isAlterationCancelled(nameLine, alteredLine, characters));
+        fc.pre(!isAlterationCancelled(nameLine, alteredLine, misreads));
         const result = captureRepeatedFrame([nameLine, characters.join('')]);
         const flagCodes = result?.reading.flags.map(flag => flag.code);
         expect([undefined, ['CHECKSUM_FAIL']]).toContainEqual(flagCodes);
