@@ -88,6 +88,14 @@ test('the name of another passport is not used', () => {
   expect(reading.lastName).toBe('TESTWOOD');
 });
 
+test('a passport without a name line does not block the next one', () => {
+  const { reading } = captureFrames(
+    [DATA_LINE],
+    encodeZone({ number: '111222333', dob: '080101' }),
+  );
+  expect(reading.dob).toBe('2008-01-01');
+});
+
 test('the first result is final', () => {
   const capture = createPassportCapture(TODAY);
   const { reading } = capture.addFrame(ZONES[0].join('\n'));

@@ -40,6 +40,7 @@ describe('with misread fillers', () => {
     ['WOZNIAK<<BILL<', 'WOZNIAK, BILL'],
     ['LEE<<KLAUS<KARL<', 'LEE, KLAUS KARL'],
     ['FALK<<LLOYD', 'FALK, LLOYD'],
+    ['BECKLER<<PAUL', 'BECKLER, PAUL'],
     ['KLUGE<<CHLOE', 'KLUGE, CHLOE'],
     ['KVITOVA<<ERIC<', 'KVITOVA, ERIC'],
   ])('%s keeps its real letters', (nameField, expected) => {

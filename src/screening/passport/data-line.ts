@@ -58,10 +58,13 @@ function readLeadingFields(
   }
   const numberText = line.slice(0, numberEnd);
   const number = readNumberField(numberText, nationality);
-  // A digit at an end of the country code may belong to the adjacent field.
-  const isNumberAligned = !/^\d/.test(countryText);
+  // A digit at an end of the country code may belong to the adjacent field, and
+  // a letter at an end of an overlong field may belong to the country code.
+  const countryStartsWithDigit = /^\d/.test(countryText);
+  const isDobOverlong = dobText.length > DOB_MASK.length;
+  const isNumberAligned = !countryStartsWithDigit && !isDobOverlong;
   const isDobAligned = !/\d$/.test(countryText);
-  const mayBeShiftedLeft = !isNumberAligned && dobText.length > DOB_MASK.length;
+  const mayBeShiftedLeft = countryStartsWithDigit && isDobOverlong;
   const mayBeShiftedRight =
     number === null &&
     numberEnd > NUMBER_FIELD_LENGTH &&
@@ -114,11 +117,14 @@ function readTrailingFields(
   ) {
     return { expiry, optionalData, composite: null };
   }
+  // A lone 0 after the fillers may be a line that lost its last digit.
+  const hasCompleteEnding = /([\dO]\d|<[1-9])$/.test(remainder);
   const composite = {
     text:
       number.text + dob.text + expiry.text + optionalData.text + compositeDigit,
-    // A lone 0 after the fillers may be a line that lost its last digit.
-    isReliable: optionalData.isReliable && /([\dO]\d|<[1-9])$/.test(remainder),
+    isReliable:
+      hasCompleteEnding &&
+      [number, dob, expiry, optionalData].every(field => field.isReliable),
   };
   return { expiry, optionalData, composite };
 }

@@ -21,7 +21,7 @@ const MISREAD_FILLER_SIGNS = [
 ];
 // A run of fillers and their look-alikes that is longer than any inside a name.
 const TEXT_AFTER_PADDING = /([<KLC]{10}).*/;
-const FILLER_WORD = /^[KLCS]+$|^[^AEIOUY]*E?[KLC]{3}[^AIOUY]*$/;
+const FILLER_WORD = /^[KLCS]+$|^[^AEIOUY]*[KLC]{3}[^AEIOUY]*$/;
 const SEPARATOR = /<[KLCS]*</;
 /** From the least to the most damaged. */
 const DAMAGED_SEPARATORS = [

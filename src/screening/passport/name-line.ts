@@ -11,6 +11,8 @@ export interface NameLine {
 const MIN_LINE_LENGTH = 10;
 // A filler, or a run of the letters that fillers are misread as.
 const FILLER_EVIDENCE = /<|[KLC]{6}/;
+// P and a filler or type letter, with one character lost or added.
+const DOCUMENT_CODE = /^(.?P<|P.?)[<KLCS]?$/;
 const GERMAN_HEADER = /^P.[KL]?D(<[KL]+<|[<KLCS]<|<K?|[KLC]{2})/;
 const ANY_HEADER = /^P.([A-Z]{3})(?=.*<<)/;
 
@@ -25,13 +27,11 @@ function parseNationalLine(line: string, nationality: string): NameLine | null {
     return parseGermanLine(line);
   }
   const issuerIndex = line.indexOf(nationality, 1);
-  return issuerIndex > 0 &&
-    /^(.?P<|P.?)[<KLCS]?$/.test(line.slice(0, issuerIndex))
-    ? {
-        issuer: nationality,
-        text: line.slice(issuerIndex + nationality.length),
-      }
-    : null;
+  if (issuerIndex < 0 || !DOCUMENT_CODE.test(line.slice(0, issuerIndex))) {
+    return null;
+  }
+  const text = line.slice(issuerIndex + nationality.length);
+  return { issuer: nationality, text };
 }
 
 function parseAnyLine(line: string): NameLine | null {

@@ -68,7 +68,7 @@ export function createPassportCapture(
       const frame = parseZoneFrame(frameText);
       if (frame !== null) {
         frames = [...frames, frame].slice(-MAX_RETAINED_FRAME_COUNT);
-        conclusiveLine ??= evaluateDataLine(frame.dataLine);
+        conclusiveLine = evaluateDataLine(frame.dataLine) ?? conclusiveLine;
       }
       if (frames.length > 0) {
         frameCount++;

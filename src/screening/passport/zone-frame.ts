@@ -16,10 +16,11 @@ export interface ZoneFrame {
 const MAX_FRAME_LENGTH = 8192;
 // A zone line has 44 characters, but runs of fillers are read at any length.
 const MAX_LINE_LENGTH = 72;
+const MIN_LINE_LENGTH = 10;
 
 /**
  * A guillemet stands for one filler or for two. The count matters only where it
- * is the separator of the names, or the two fillers of Germany's code.
+ * separates the last name from the given names.
  */
 function replaceGuillemets(line: string): string {
   const hasSeparator = /.{5}[<«]{2}[A-Z]*[AEIOUY]/.test(line);
@@ -45,13 +46,24 @@ function splitJoinedLines(line: string): string[] {
   return segments.join('').length > MAX_LINE_LENGTH ? segments : [line];
 }
 
+/** Returns the distinct normalized lines that have the length of a zone line. */
+function findCandidateLines(lines: string[]): string[] {
+  const candidates = lines
+    .flatMap(splitJoinedLines)
+    .filter(line => line.length >= MIN_LINE_LENGTH)
+    .filter(line => line.replace(/\s/g, '').length <= MAX_LINE_LENGTH)
+    .map(normalizeLine);
+  return [...new Set(candidates)];
+}
+
 function findPrintedWords(lines: string[], nameText: string): string[] {
   const words = lines
+    .filter(line => line.length <= MAX_LINE_LENGTH)
     .filter(line => !normalizeLine(line).includes('<'))
-    .flatMap(line => line.split(/[\s,-]+/));
-  return [...new Set(words)]
+    .flatMap(line => line.split(/[\s,-]+/))
     .map(normalizeLine)
     .filter(word => word.length > 1 && nameText.includes(word));
+  return [...new Set(words)];
 }
 
 /** Returns null unless `frameText` holds the data line of exactly one passport. */
@@ -59,10 +71,8 @@ export function parseZoneFrame(frameText: string): ZoneFrame | null {
   if (frameText.length > MAX_FRAME_LENGTH) {
     return null;
   }
-  const lines = frameText.split(/[\r\n]+/).flatMap(splitJoinedLines);
-  const normalizedLines = [...new Set(lines.map(normalizeLine))].filter(
-    line => line.length <= MAX_LINE_LENGTH,
-  );
+  const lines = [...new Set(frameText.split(/[\r\n]+/))];
+  const normalizedLines = findCandidateLines(lines);
   const dataLines = normalizedLines.flatMap(line => parseDataLine(line) ?? []);
   if (dataLines.length !== 1) {
     return null;
