@@ -141,7 +141,6 @@ describe("the barcode's name elsewhere on the card", () => {
     ['KESTREL', { address: '418 LINDEN AVE\nKESTREL, OH 45402' }],
     ['KESTREL', { address: '418 LINDEN AVE\nKESTREL\nOH 45402' }],
     ['KESTREL', { address: 'KESTREL WAY\nDONOR\nDAYTON, OH 45402' }],
-    ['KESTREL', { address: 'KESTREL, 45402' }],
     ['BROWN', { footer: 'EYES BROWN' }],
     ['WASHINGTON', { heading: 'WASHINGTON' }],
   ])('%s in %j is not the printed name', (lastName, frame) => {
@@ -161,14 +160,12 @@ describe("the barcode's name elsewhere on the card", () => {
     expect(scanCard({ name: 'EXCELSIOR MARTA KESTREL' })).toBeNull();
   });
 
-  test('a city without its state and ZIP code does not pass as the surname', () => {
-    expect(
-      scanCard({
-        name: 'OSPREY\nMARTA',
-        address: '418 LINDEN AVE\nDONOR\nKESTREL,',
-      }),
-    ).toBeNull();
-  });
+  test.each(['418 LINDEN AVE\nDONOR\nKESTREL,', 'KESTREL, 45402'])(
+    'the partly legible address %j is inconclusive',
+    address => {
+      expect(scanCard({ name: 'OSPREY\nMARTA', address })).toBeNull();
+    },
+  );
 
   test('a name between the first and last words is inconclusive', () => {
     expect(scanCard({ name: 'MARTA KESTREL OSPREY' })).toBeNull();
