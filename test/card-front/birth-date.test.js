@@ -46,6 +46,10 @@ test('an exchanged month and day is flagged on a month-first card', () => {
   );
 });
 
+test('an exchanged month and day is no reading while the order is unknown', () => {
+  expect(scanCard({ dates: 'DOB 07/03/1994' })).toBeNull();
+});
+
 test('a two-digit birth year matches for a holder over 90', () => {
   expect(
     scanCard({ dates: '03/07/33\n08/19/30' }, { dob: '1933-03-07' }),

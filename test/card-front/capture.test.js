@@ -86,6 +86,17 @@ describe('agreement between frames', () => {
     ).toEqual(['NAME_MISMATCH', 'DOB_MISMATCH']);
   });
 
+  test("a genuine card passes after two frames that miss the last name's line", () => {
+    const givenNamesOnly = createFrame({ name: 'MARTA JOY' });
+    expect(captureFlagCodes([givenNamesOnly, givenNamesOnly, GENUINE])).toEqual(
+      [],
+    );
+  });
+
+  test('three frames flag an unlabelled two-word name', () => {
+    expect(scanCard({ name: 'MARTA OSPREY' })).toEqual(['NAME_MISMATCH']);
+  });
+
   test('the first result is final', () => {
     expect(captureFlagCodes([GENUINE, OTHER_DOB, OTHER_DOB])).toEqual([]);
   });

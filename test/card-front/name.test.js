@@ -22,6 +22,7 @@ describe.each([
   'Name: <first> JOY <last>',
   '1,2 NAME/NOM\n<last>,\n<first>,JOY',
   'Surname / Nom\n<last>\nGiven names / Prénoms\n<first> JOY',
+  'Surname / Nom Issued / Délvré\n<last>\nGiven names Expres\n<first>',
   '<last> CLASS D\nVETERAN <first> JOY HGT 5-06',
   'A1234567 <last>\n08/19/2024 <first>',
   '<last>\n<first> JOY\nMarta Kestrel',
@@ -97,14 +98,23 @@ describe('forms of one name', () => {
   });
 });
 
-test('a name in title case passes below a motto in capitals', () => {
+test.each([
+  { heading: 'FIRST IN FLIGHT' },
+  { dates: 'ISS AUG 19, 2024\nDOB MAR 07, 1994' },
+])('a name in title case passes beside the capitals of %j', frame => {
   expect(
     scanCard({
-      heading: 'HEART LAND',
+      ...frame,
       name: 'Marta Joy Kestrel',
       address: '418 Linden Ave\nDayton, OH 45402',
     }),
   ).toEqual([]);
+});
+
+test('month names are not read as a name', () => {
+  expect(
+    scanCard({ name: '', dates: 'ISS AUG 19, 2024\nDOB MAR 07, 1991' }),
+  ).toEqual(['DOB_MISMATCH']);
 });
 
 describe('truncated names', () => {

@@ -1,5 +1,6 @@
 import type { LicenseReading } from '../types';
 import { compareBirthDate } from './birth-date/compare-birth-date';
+import { createDateLine, maskDates } from './birth-date/date-formats';
 import { findPrintedDates, type PrintedDate } from './birth-date/printed-dates';
 import type { FieldComparison } from './field-comparison';
 import { compareName } from './name/compare-name';
@@ -47,7 +48,11 @@ export function compareFrame(
   license: LicenseReading,
 ): FrameComparison {
   const lines = splitLines(frameText);
-  const dates = findPrintedDates(lines, license);
+  const dateLines = lines.map(createDateLine);
+  const nameLines = lines.map((line, index) =>
+    maskDates(line, dateLines[index].matches),
+  );
+  const dates = findPrintedDates(dateLines, license);
   const isFront = hasFrontOnlyField(lines, dates, license);
   const encodedName = getEncodedName(license);
 
@@ -56,7 +61,7 @@ export function compareFrame(
     : { status: 'match' };
   const hasBirthDateMismatch = birthDate.status === 'mismatch';
   const name: FieldComparison = encodedName
-    ? compareName(lines, encodedName, { isFront, hasBirthDateMismatch })
+    ? compareName(nameLines, encodedName, { isFront, hasBirthDateMismatch })
     : { status: isFront ? 'match' : 'unread' };
 
   // A card's back can repeat the birth date.

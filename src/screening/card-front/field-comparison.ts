@@ -11,4 +11,6 @@ export type FieldComparison =
       flag: Flag;
       /** True when the frame shows the barcode's value in another field. */
       isEncodedValueElsewhere?: boolean;
+      /** True when a line that the recognizer missed would explain it. */
+      canBeMissedLine?: boolean;
     };

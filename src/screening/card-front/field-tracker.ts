@@ -24,7 +24,8 @@ export class FieldTracker {
       this.isMatched = this.canMatch;
       return;
     }
-    const { printedValue, flag, isEncodedValueElsewhere } = comparison;
+    const { printedValue, flag, isEncodedValueElsewhere, canBeMissedLine } =
+      comparison;
     const frameCount = (this.frameCountByValue.get(printedValue) ?? 0) + 1;
     this.frameCountByValue.set(printedValue, frameCount);
     this.agreeingFrameCount = Math.max(this.agreeingFrameCount, frameCount);
@@ -32,7 +33,7 @@ export class FieldTracker {
     if (isEncodedValueElsewhere) {
       this.canMatch = false;
     }
-    if (frameCount >= FRAMES_TO_FLAG) {
+    if (frameCount >= FRAMES_TO_FLAG + (canBeMissedLine ? 1 : 0)) {
       this.flag = flag;
     }
   }

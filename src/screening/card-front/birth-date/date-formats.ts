@@ -12,7 +12,13 @@ export interface DateMatch {
   hasSeparators: boolean;
 }
 
-export interface DateConvention {
+export interface DateLine {
+  /** The line in upper case. */
+  text: string;
+  matches: DateMatch[];
+}
+
+interface DateConvention {
   isDayFirst: boolean;
   /** Two-digit years fall in the 100 years that end with this one. */
   maxYear: number;
@@ -88,7 +94,7 @@ function repairDigits(line: string): string {
 }
 
 /** Finds the text shaped like a date in the upper-case `line`, left to right. */
-export function matchDates(line: string): DateMatch[] {
+function matchDates(line: string): DateMatch[] {
   if (!/\d\d/.test(line)) {
     return [];
   }
@@ -113,6 +119,19 @@ export function matchDates(line: string): DateMatch[] {
     }
   }
   return matches.sort((left, right) => left.start - right.start);
+}
+
+export function createDateLine(line: string): DateLine {
+  const text = line.toUpperCase();
+  return { text, matches: matchDates(text) };
+}
+
+/** Replaces each date in `line` with a 0, so that no month is read as a name. */
+export function maskDates(line: string, matches: DateMatch[]): string {
+  return matches.reduceRight(
+    (text, { start, end }) => `${text.slice(0, start)} 0 ${text.slice(end)}`,
+    line,
+  );
 }
 
 /** Returns null for a date that does not exist. */

@@ -1,12 +1,6 @@
-import type { DateMatch } from './date-formats';
+import type { DateLine } from './date-formats';
 
 export type DateLabel = 'birth' | 'other';
-
-export interface DateLine {
-  /** The line in upper case. */
-  text: string;
-  matches: DateMatch[];
-}
 
 const BIRTH_LABEL = /BIRTH|NAISS|BORN|D\.?[O0]\.?B\b|\bDDN\b|\bN[EÉ]\(?E\)? LE/;
 const OTHER_LABEL =

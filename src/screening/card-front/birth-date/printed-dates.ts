@@ -1,11 +1,6 @@
 import { splitCalendarDate } from '../../calendar-date';
 import type { CalendarDate, LicenseReading } from '../../types';
-import {
-  matchDates,
-  parseDateMatch,
-  type DateConvention,
-  type DateMatch,
-} from './date-formats';
+import { parseDateMatch, type DateLine, type DateMatch } from './date-formats';
 import { findDateLabel, type DateLabel } from './date-labels';
 
 export interface PrintedDate {
@@ -22,42 +17,44 @@ function getYear(date: CalendarDate | null): number {
   return date ? splitCalendarDate(date).year : DEFAULT_YEAR;
 }
 
-/**
- * Centers the century on the barcode's two dates. The card is day-first only
- * when that order alone yields the barcode's expiry date.
- */
-function inferConvention(
-  matches: DateMatch[],
-  { dob, expiry }: LicenseReading,
-): DateConvention {
-  const maxYear = Math.floor((getYear(dob) + getYear(expiry)) / 2) + 50;
-  const yieldsExpiry = (isDayFirst: boolean) =>
-    expiry !== null &&
-    matches.some(
-      match => parseDateMatch(match, { isDayFirst, maxYear }) === expiry,
-    );
-  return { isDayFirst: yieldsExpiry(true) && !yieldsExpiry(false), maxYear };
+/** Centers the century of two-digit years on the barcode's two dates. */
+function getMaxYear({ dob, expiry }: LicenseReading): number {
+  return Math.floor((getYear(dob) + getYear(expiry)) / 2) + 50;
 }
 
-/** Returns the dates in `lines`, with their labels. */
+/** Returns a parser for the day and month order in which the expiry is printed. */
+function createDateParser(matches: DateMatch[], license: LicenseReading) {
+  const { dob, expiry } = license;
+  const maxYear = getMaxYear(license);
+  const parseMonthFirst = (match: DateMatch) =>
+    parseDateMatch(match, { isDayFirst: false, maxYear });
+  const parseDayFirst = (match: DateMatch) =>
+    parseDateMatch(match, { isDayFirst: true, maxYear });
+  // Skips a date that is the birth date only if the card is day-first.
+  const parseUnknownOrder = (match: DateMatch) => {
+    const date = parseMonthFirst(match);
+    return dob && date !== dob && parseDayFirst(match) === dob ? null : date;
+  };
+  const parseKnownOrder = [parseMonthFirst, parseDayFirst].find(
+    parseDate => expiry && matches.some(match => parseDate(match) === expiry),
+  );
+  return parseKnownOrder ?? parseUnknownOrder;
+}
+
+/** Returns the dates in `dateLines`, with their labels. */
 export function findPrintedDates(
-  lines: string[],
+  dateLines: DateLine[],
   license: LicenseReading,
 ): PrintedDate[] {
-  const dateLines = lines.map(line => {
-    const text = line.toUpperCase();
-    return { text, matches: matchDates(text) };
-  });
-  const convention = inferConvention(
-    dateLines.flatMap(line => line.matches),
+  const parseDate = createDateParser(
+    dateLines.flatMap(line => line.matches).slice(0, MAX_DATE_COUNT),
     license,
   );
   const dates: PrintedDate[] = [];
   dateLines.forEach((line, lineIndex) => {
     line.matches.forEach((match, matchIndex) => {
-      const date =
-        dates.length < MAX_DATE_COUNT && parseDateMatch(match, convention);
-      if (!date) {
+      const date = dates.length < MAX_DATE_COUNT ? parseDate(match) : null;
+      if (date === null) {
         return;
       }
       const label = findDateLabel(dateLines, lineIndex, matchIndex);

@@ -79,7 +79,7 @@ function isIdentified(
 }
 
 function describeMismatch(
-  { first, last }: NameCandidate,
+  { first, last, layout, labelCount }: NameCandidate,
   encoded: EncodedName,
 ): FieldComparison {
   const mismatchedWords = [
@@ -94,6 +94,12 @@ function describeMismatch(
   return {
     status: 'mismatch',
     printedValue: joinLetters(mismatchedWords),
+    // Without the last name's line, "FIRST MIDDLE" reads as "FIRST LAST".
+    canBeMissedLine:
+      layout === 'undelimited' &&
+      labelCount === 0 &&
+      first.match === 'strong' &&
+      first.words.length + last.words.length === 2,
     flag: {
       code: 'NAME_MISMATCH',
       detail: `Card says ${printedName}, barcode says ${encoded.displayText}`,

@@ -1,10 +1,19 @@
 import type { EncodedName } from './encoded-name';
-import { matchFirstName, matchLastName } from './match-name-part';
+import {
+  matchFirstName,
+  matchLastName,
+  trimStrayWords,
+} from './match-name-part';
 import type { NameCandidate } from './name-candidate';
 import type { NameField } from './name-fields';
 
 /** Allows for a label and another column between the two parts of a name. */
 const MAX_LINES_BETWEEN_PARTS = 3;
+
+/** True for three or more words, which rarely are given names alone. */
+function canBeWholeName({ words, label }: NameField): boolean {
+  return label !== 'first' && trimStrayWords(words).length >= 3;
+}
 
 function getPairLayout(
   fields: NameField[],
@@ -20,7 +29,7 @@ function getPairLayout(
     return 'scattered';
   }
   if (fields.slice(upper + 1, lower).every(field => field.isAmbiguous)) {
-    return 'delimited';
+    return canBeWholeName(fields[firstIndex]) ? 'undelimited' : 'delimited';
   }
   const enclosesMiddleName = lastIndex === firstIndex + 2;
   return enclosesMiddleName ? 'undelimited' : 'scattered';

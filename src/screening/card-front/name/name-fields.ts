@@ -1,11 +1,6 @@
 import { findAddressLines, type AddressLines } from './address-lines';
-import {
-  JURISDICTION_NAMES,
-  NAME_LIKE_STREET_TYPES,
-  SHORT_NAMES,
-} from './card-vocabulary';
 import type { EncodedName } from './encoded-name';
-import { isStrayWord, joinLetters } from './match-name-part';
+import { isAmbiguousRun, isLastNameAsStreet, isNoise } from './run-filters';
 import { tokenizeLine, type Token } from './tokenize-line';
 import { findWordRuns, type WordRun } from './word-runs';
 import { joinWrappedRuns } from './wrapped-runs';
@@ -38,44 +33,8 @@ function limitRuns(runs: WordRun[]): WordRun[] {
     });
 }
 
-/** Stray words, unless one is labelled or resembles a short name. */
-function isNoise({ words, label }: WordRun, encoded: EncodedName): boolean {
-  const canBeName = ({ letters }: Token) =>
-    (label !== null && letters.length > 1) ||
-    SHORT_NAMES.has(letters) ||
-    [...encoded.words].some(
-      word => word.length === letters.length && word[0] === letters[0],
-    );
-  return words.every(isStrayWord) && !words.some(canBeName);
-}
-
-/** True for the barcode's last name followed by a street type. */
-function isLastNameAsStreet(words: Token[], { last }: EncodedName): boolean {
-  const letters = words.map(word => word.letters);
-  const streetType = letters.pop() ?? '';
-  return (
-    NAME_LIKE_STREET_TYPES.has(streetType) &&
-    !last.words.includes(streetType) &&
-    letters.some(word => last.words.includes(word))
-  );
-}
-
-function isAmbiguousRun(
-  { words, lineIndex, label, isBesideHeading }: WordRun,
-  address: AddressLines,
-  { last }: EncodedName,
-): boolean {
-  const isJurisdiction =
-    label === null && JURISDICTION_NAMES.has(joinLetters(words));
-  const isLastNameFragment =
-    words.length < last.words.length &&
-    words.every(({ letters }) => last.words.includes(letters));
-  return (
-    isBesideHeading ||
-    isJurisdiction ||
-    isLastNameFragment ||
-    address.suspectedIndexes.includes(lineIndex)
-  );
+function hasEncodedWord({ words }: NameField, encoded: EncodedName): boolean {
+  return words.some(word => encoded.words.has(word.letters));
 }
 
 function printsNameInCapitals(
@@ -83,14 +42,38 @@ function printsNameInCapitals(
   address: AddressLines,
   encoded: EncodedName,
 ): boolean {
-  return fields
-    .filter(field => field.isUpperCase && !field.isAmbiguous)
-    .some(
-      field =>
-        field.label !== null ||
-        field.words.some(word => encoded.words.has(word.letters)) ||
-        (!address.isTitleCase && !field.isBelowAddress),
-    );
+  const clearFields = fields.filter(field => !field.isAmbiguous);
+  const encodedFields = clearFields.filter(field =>
+    hasEncodedWord(field, encoded),
+  );
+  if (encodedFields.some(field => field.isUpperCase)) {
+    return true;
+  }
+  if (encodedFields.some(field => field.label !== null)) {
+    return false;
+  }
+  return clearFields.some(
+    field =>
+      field.isUpperCase &&
+      (field.label !== null || (!address.isTitleCase && !field.isBelowAddress)),
+  );
+}
+
+function createFields(
+  tokenLines: Token[][],
+  address: AddressLines,
+  encoded: EncodedName,
+): NameField[] {
+  const runs = findWordRuns(tokenLines).filter(
+    run => !isNoise(run, encoded) && !isLastNameAsStreet(run.words, encoded),
+  );
+  return joinWrappedRuns(limitRuns(runs), encoded).map(run => ({
+    ...run,
+    isAmbiguous: isAmbiguousRun(run, address, encoded),
+    isAboveAddress: false,
+    isBelowAddress:
+      address.startIndex >= 0 && run.lineIndex > address.startIndex,
+  }));
 }
 
 /** Returns the text in `lines` that may be a name, in reading order. */
@@ -104,21 +87,21 @@ export function findNameFields(
       ? []
       : tokenizeLine(line, encoded.words),
   );
-  const runs = limitRuns(
-    findWordRuns(tokenLines).filter(
-      run => !isNoise(run, encoded) && !isLastNameAsStreet(run.words, encoded),
-    ),
-  );
-  const fields = joinWrappedRuns(runs, encoded).map(run => ({
-    ...run,
-    isAmbiguous: isAmbiguousRun(run, address, encoded),
-    isAboveAddress: false,
-    isBelowAddress:
-      address.startIndex >= 0 && run.lineIndex > address.startIndex,
-  }));
+  let fields = createFields(tokenLines, address, encoded);
 
-  // Beside a name in capitals, other text is a signature or a label.
-  if (printsNameInCapitals(fields, address, encoded)) {
+  // Beside a name in capitals, other text is a misread label or a signature.
+  if (
+    fields.some(field => !field.isUpperCase) &&
+    printsNameInCapitals(fields, address, encoded)
+  ) {
+    const misreadLabels = fields.filter(
+      field => !field.isUpperCase && !hasEncodedWord(field, encoded),
+    );
+    for (const token of misreadLabels.flatMap(field => field.words)) {
+      token.kind = 'other';
+    }
+    // The second pass gives the labels of those lines to the fields below them.
+    fields = createFields(tokenLines, address, encoded);
     for (const field of fields) {
       field.isAmbiguous ||= !field.isUpperCase && field.label === null;
     }

@@ -29,9 +29,11 @@ const DIGIT_LOOKALIKES: Record<string, string> = {
   8: 'B',
 };
 
-/** Separates a label from the value that it touches, as in "2JOSE" or "15SEX". */
-function separateLabels(line: string): string {
-  return line.replace(/(^| )(\d\d?|[a-z]{1,2})(?=[A-Z]['A-Z]+\b)/g, '$1$2 ');
+/** Makes each label one token: splits "2JOSE", and joins "Last name". */
+function isolateLabels(line: string): string {
+  return line
+    .replace(/(^| )(\d\d?|[a-z]{1,2})(?=[A-Z]['A-Z]+\b)/g, '$1$2 ')
+    .replace(/(FIRST|LAST) (NAME)S?/gi, '$1$2');
 }
 
 /** Repairs a single look-alike digit in a word, as in "J0SE". */
@@ -74,7 +76,7 @@ function classifyToken(text: string, letters: string): Token['kind'] {
 export function tokenizeLine(line: string, encodedWords: Set<string>): Token[] {
   const tokens: Token[] = [];
   let isFieldValue = false;
-  for (const rawText of separateLabels(line).match(TOKEN_PATTERN) ?? []) {
+  for (const rawText of isolateLabels(line).match(TOKEN_PATTERN) ?? []) {
     const text = repairLetters(rawText);
     const letters = normalizeName(text);
     if (letters === '') {
