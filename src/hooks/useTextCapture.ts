@@ -2,6 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 import { TEXT_CAPTURE_TIMEOUT_MS } from '../constants';
 import type { TextCapture } from '../screening/types';
 
+interface ActiveCapture<Result> {
+  id: number;
+  evidence: TextCapture<Result>;
+  /** Discards the evidence and restarts the timeout, keeping the recognizer. */
+  resetEvidence(): void;
+}
+
 let lastCaptureId = 0;
 
 /**
@@ -13,47 +20,49 @@ export function useTextCapture<Result>(
   createCapture: (() => TextCapture<Result>) | null,
   onResult: (result: Result) => void,
 ) {
-  const [attemptCount, setAttemptCount] = useState(0);
+  const [retryCount, setRetryCount] = useState(0);
   const [captureId, setCaptureId] = useState<number | null>(null);
   const [hasTimedOut, setHasTimedOut] = useState(false);
-  const activeRef = useRef<{ id: number; capture: TextCapture<Result> }>(null);
+  const activeRef = useRef<ActiveCapture<Result>>(null);
 
   useEffect(() => {
     if (createCapture === null) {
       return undefined;
     }
     lastCaptureId += 1;
-    activeRef.current = { id: lastCaptureId, capture: createCapture() };
-    setCaptureId(lastCaptureId);
+    const id = lastCaptureId;
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
-    function stopCapture(isTimeout: boolean) {
+    const stopCapture = (isTimeout: boolean) => {
+      clearTimeout(timeoutId);
       activeRef.current = null;
       setCaptureId(null);
       setHasTimedOut(isTimeout);
-    }
-    const timeoutId = setTimeout(
-      () => stopCapture(true),
-      TEXT_CAPTURE_TIMEOUT_MS,
-    );
-    return () => {
-      clearTimeout(timeoutId);
-      stopCapture(false);
     };
-  }, [createCapture, attemptCount]);
+    const resetEvidence = () => {
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(() => stopCapture(true), TEXT_CAPTURE_TIMEOUT_MS);
+      activeRef.current = { id, evidence: createCapture(), resetEvidence };
+    };
+
+    resetEvidence();
+    setCaptureId(id);
+    return () => stopCapture(false);
+  }, [createCapture, retryCount]);
 
   function restartCapture() {
-    setAttemptCount(count => count + 1);
+    setRetryCount(count => count + 1);
   }
 
   function handleText(frameText: string, frameCaptureId: number) {
-    if (activeRef.current?.id !== frameCaptureId) {
+    const active = activeRef.current;
+    if (active?.id !== frameCaptureId) {
       return;
     }
-    const result = activeRef.current.capture.addFrame(frameText);
+    const result = active.evidence.addFrame(frameText);
     if (result !== null) {
-      activeRef.current = null;
       // The caller may discard the result as a duplicate and keep reading.
-      restartCapture();
+      active.resetEvidence();
       onResult(result);
     }
   }
