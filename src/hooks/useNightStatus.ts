@@ -1,13 +1,14 @@
 import { selectNightCounts } from '../redux/selectors/scanSelectors';
 import { getLatestPassingBirthDate } from '../screening/verdict/age';
-import { getNightStart, toLocalDate } from '../services/clock/local-time';
+import { getNightStart } from '../services/clock/local-time';
 import { useClockValue } from './useClockValue';
 import { useSettings } from './useSettings';
 import { useStoreSelector } from './useStore';
+import { useToday } from './useToday';
 
 export function useNightStatus() {
   const { minAge } = useSettings();
-  const today = useClockValue(toLocalDate);
+  const today = useToday();
   const nightStart = useClockValue(getNightStart);
   return {
     today,

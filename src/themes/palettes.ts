@@ -1,14 +1,15 @@
-const fills = {
+const sharedColors = {
   accent: '#62C268',
   pass: '#62C268',
   fail: '#FF4444',
   review: '#FFA500',
   /** Text and icons on any of the fills above. */
   onFill: '#000000',
+  scrim: '#000000B3',
 };
 
 const dark = {
-  ...fills,
+  ...sharedColors,
   background: '#000000',
   card: '#272727',
   cardOutline: '#272727',
@@ -29,7 +30,7 @@ export type Palette = typeof dark;
 export type ColorName = keyof Palette;
 
 const light: Palette = {
-  ...fills,
+  ...sharedColors,
   background: '#FFFFFF',
   card: '#FFFFFF',
   cardOutline: '#E0E0E0',

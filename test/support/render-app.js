@@ -92,7 +92,10 @@ export async function launchApp(devices = createTestDevices()) {
 export async function relaunchApp(devices) {
   await advanceTimers();
   screen.unmount();
+  // Clearing the timers also resets the fake system time.
+  const systemTimeMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(systemTimeMs);
   await launchApp(devices);
 }
 

@@ -7,8 +7,6 @@ import ThemedText from '../texts/ThemedText';
 import FieldFrame, { type FieldTexts } from './FieldFrame';
 import { useInputBoxStyles } from './input-box-styles';
 
-const SCRIM_COLOR = 'rgba(0, 0, 0, 0.7)';
-
 interface SelectFieldProps<Value> extends FieldTexts {
   options: readonly Value[];
   /** Also labels a `value` that is not in `options`, such as null. */
@@ -78,7 +76,7 @@ export default function SelectField<Value extends string | null>({
           ),
         }}
         activeColor={palette.input}
-        backgroundColor={SCRIM_COLOR}
+        backgroundColor={palette.scrim}
         selectedTextProps={{ maxFontSizeMultiplier: 2 }}
         selectedTextStyle={[boxStyles.text, styles.value]}
         placeholderStyle={[boxStyles.text, styles.value, styles.placeholder]}

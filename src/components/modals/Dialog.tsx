@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { createStyleHook, radii, spacing, type ColorName } from '../../themes';
 import IconCircle from '../icons/IconCircle';
@@ -27,30 +27,41 @@ export default function Dialog({
   return (
     <Modal
       isVisible
-      avoidKeyboard
       animationIn="fadeIn"
       animationInTiming={120}
-      backdropOpacity={0.7}
+      backdropOpacity={1}
       backdropTransitionInTiming={120}
-      onBackdropPress={onDismiss}
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={onDismiss}
       style={styles.modal}
     >
-      <View style={styles.dialog}>
-        <ScrollBody>
-          {icon && <IconCircle name={icon} color={iconColor} />}
-          <ThemedText role="heading" variant="button" isCentered>
-            {title}
-          </ThemedText>
-          {children}
-        </ScrollBody>
-      </View>
+      {/* The modal's own `avoidKeyboard` has no effect on Android. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.area}>
+        <View style={styles.dialog}>
+          <ScrollBody>
+            {icon && <IconCircle name={icon} color={iconColor} />}
+            <ThemedText role="heading" variant="button" isCentered>
+              {title}
+            </ThemedText>
+            {children}
+          </ScrollBody>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const useStyles = createStyleHook(palette => ({
   modal: { margin: spacing.lg },
+  backdrop: { flex: 1, backgroundColor: palette.scrim },
+  area: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   dialog: {
     maxHeight: '90%',
     paddingVertical: spacing.xs,
