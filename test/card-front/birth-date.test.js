@@ -62,6 +62,7 @@ describe("the barcode's birth date elsewhere on the card", () => {
     'ISS 03/07/1994\nDOB 05/02/2001',
     '03/07/1994\n05/02/1975',
     'Date of birth Issued\n05/02/2001 03/07/1994',
+    '05/02/1975\noe 03/07/1994',
     'DOB 03/07/1991\n03071994',
     'DOB 03/07/1998\n03/07/94',
     '03/07/1998\n03/07/1994',

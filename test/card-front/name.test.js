@@ -216,6 +216,9 @@ describe('a partly legible name', () => {
     '2 MARTA JOY',
     'MARTA J',
     'EE\nMARTA',
+    'MARTA\nMarta Kestrel',
+    'MARTA\nMorla Kestrel',
+    'KESTREL\nMarta Kestrel',
   ])('%j is no reading', name => {
     expect(scanCard({ name })).toBeNull();
   });

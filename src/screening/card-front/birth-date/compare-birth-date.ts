@@ -32,7 +32,11 @@ function selectBirthDates(dates: PrintedDate[]): CalendarDate[] {
       .map(({ date }) => date)
       .sort();
   const labelled = selectByLabel('birth');
-  const candidates = labelled.length > 0 ? labelled : selectByLabel(null);
+  // A label can be misread, so it does not outrank a much earlier date.
+  const unlabelled = selectByLabel(null).filter(date =>
+    labelled.every(labelledDate => canBeBirthDateFor(date, labelledDate)),
+  );
+  const candidates = unlabelled.length > 0 ? unlabelled : labelled;
   const [earliest] = candidates;
   return candidates.filter(
     date => isSimilarDate(earliest, date) && !canBeBirthDateFor(earliest, date),

@@ -48,9 +48,12 @@ function isMismatch({ first, last }: NameCandidate): boolean {
   return first.match === 'none' || last.match === 'none';
 }
 
-/** A partial match of the first name may be a middle name, so it cannot pass. */
+/** A partial first name may be a middle name, and ambiguous text a signature. */
 function isMatch(candidate: NameCandidate): boolean {
-  return !isMismatch(candidate) && candidate.first.match !== 'partial';
+  const { first, last, isAmbiguous } = candidate;
+  const isUncertain =
+    first.match === 'partial' || (last.match === 'partial' && isAmbiguous);
+  return !isMismatch(candidate) && !isUncertain;
 }
 
 function spellsEncodedName({

@@ -37,6 +37,17 @@ function hasEncodedWord({ words }: NameField, encoded: EncodedName): boolean {
   return words.some(word => encoded.words.has(word.letters));
 }
 
+/** A misread label holds neither part of the name, and a signature both. */
+function holdsOneEncodedPart(
+  { words }: NameField,
+  encoded: EncodedName,
+): boolean {
+  const heldParts = [encoded.first, encoded.last].filter(part =>
+    words.some(word => part.words.includes(word.letters)),
+  );
+  return heldParts.length === 1;
+}
+
 function printsNameInCapitals(
   fields: NameField[],
   address: AddressLines,
@@ -94,10 +105,10 @@ export function findNameFields(
     fields.some(field => !field.isUpperCase) &&
     printsNameInCapitals(fields, address, encoded)
   ) {
-    const misreadLabels = fields.filter(
-      field => !field.isUpperCase && !hasEncodedWord(field, encoded),
+    const otherFields = fields.filter(
+      field => !field.isUpperCase && !holdsOneEncodedPart(field, encoded),
     );
-    for (const token of misreadLabels.flatMap(field => field.words)) {
+    for (const token of otherFields.flatMap(field => field.words)) {
       token.kind = 'other';
     }
     // The second pass gives the labels of those lines to the fields below them.
