@@ -151,6 +151,7 @@ describe("the barcode's name elsewhere on the card", () => {
     ['KESTREL', { address: '418 LINDEN AVE\nKESTREL, OH 45402' }],
     ['KESTREL', { address: '418 LINDEN AVE\nKESTREL\nOH 45402' }],
     ['KESTREL', { address: 'KESTREL WAY\nDONOR\nDAYTON, OH 45402' }],
+    ['KESTREL', { address: '418 LINDEN AVE\nDONOR\nKESTRE!, OH 45402' }],
     ['BROWN', { footer: 'EYES BROWN' }],
     ['WASHINGTON', { heading: 'WASHINGTON' }],
   ])('%s in %j is not the printed name', (lastName, frame) => {

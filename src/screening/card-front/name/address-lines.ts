@@ -17,7 +17,7 @@ const STREET_PATTERNS = [
 
 // A ZIP code after a state or a comma, or a Canadian postal code.
 const CITY_PATTERN =
-  /[A-Z]{2}(?:(?:[,.] ?| )\w{2,3},?|,) \d{5}(?:-\d{4})?\b|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/i;
+  /[A-Z]{2}\S{0,2}(?:(?:[,.] ?| )\w{2,3},?|,) \d{5}(?:-\d{4})?\b|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/i;
 
 const TITLE_CASE_STREET = /\d(?:[a-z]{2})? (?:[NSEW] )?[A-Z][a-z]/;
 
