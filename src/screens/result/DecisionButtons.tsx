@@ -29,7 +29,7 @@ export default function DecisionButtons({
 
   // Only the button that agrees with the verdict is filled, so a FAIL shows no green.
   return (
-    <View style={styles.row}>
+    <View testID="decision-buttons" style={styles.row}>
       <PillButton
         isLarge
         variant={verdict === 'fail' ? 'danger' : 'secondary'}

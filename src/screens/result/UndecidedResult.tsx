@@ -1,22 +1,13 @@
-import { useEffect } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
-import {
-  ActionFooter,
-  DocumentCard,
-  FlagList,
-  formatAge,
-  ScreenFrame,
-  TextButton,
-  VerdictBanner,
-} from '../../components';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ActionFooter, ScreenFrame, VerdictBanner } from '../../components';
 import type { ScanResult } from '../../hooks/useScanResult';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { spacing } from '../../themes';
 import type { Scan } from '../../types';
-import ClockWarning from '../errors/ClockWarning';
 import DecisionButtons from './DecisionButtons';
-import RepeatNotices from './RepeatNotices';
+import ResultDetails from './ResultDetails';
 import ResultLinks from './ResultLinks';
 
 interface UndecidedResultProps {
@@ -32,16 +23,8 @@ export default function UndecidedResult({
 }: UndecidedResultProps) {
   const { t } = useTranslation();
   const { formatTime } = useTimeFormat();
-
-  const announcement = [
-    t(`common.verdict.${scan.verdict}`),
-    formatAge(scan, t),
-    ...scan.flags.map(flag => t(`common.flag.${flag.code}`)),
-    ...(result.repeatNotice ? [t('result.repeat.seenTitle')] : []),
-  ].join('. ');
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  // False in the first render, so the banner is painted without waiting for the rest.
+  const isBannerMounted = useDeferredValue(true, false);
 
   return (
     <ScreenFrame>
@@ -53,30 +36,28 @@ export default function UndecidedResult({
             time: formatTime(scan.scannedAt),
           })}
         />
-        <ClockWarning />
-        {result.repeatNotice && <RepeatNotices {...result.repeatNotice} />}
-        <FlagList scan={scan} />
-        <DocumentCard scan={scan} />
-        {scan.flags.length > 0 && (
-          <TextButton
-            icon="repeat"
-            label={t('result.rescan')}
-            onPress={onRescan}
+        {isBannerMounted && (
+          <ResultDetails
+            scan={scan}
+            repeatNotice={result.repeatNotice}
+            onRescan={onRescan}
           />
         )}
       </ScrollView>
-      <ActionFooter>
-        <ResultLinks
-          scanId={scan.id}
-          isDisabled={result.isInputLocked}
-          onScanNext={result.closeResult}
-        />
-        <DecisionButtons
-          verdict={scan.verdict}
-          isDisabled={result.isInputLocked}
-          onDecide={result.setDecision}
-        />
-      </ActionFooter>
+      {isBannerMounted && (
+        <ActionFooter>
+          <ResultLinks
+            scanId={scan.id}
+            isDisabled={result.isInputLocked}
+            onScanNext={result.closeResult}
+          />
+          <DecisionButtons
+            verdict={scan.verdict}
+            isDisabled={result.isInputLocked}
+            onDecide={result.setDecision}
+          />
+        </ActionFooter>
+      )}
     </ScreenFrame>
   );
 }

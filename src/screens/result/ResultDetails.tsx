@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import {
+  DocumentCard,
+  FlagList,
+  formatAge,
+  TextButton,
+} from '../../components';
+import type { ScanResult } from '../../hooks/useScanResult';
+import type { Scan } from '../../types';
+import ClockWarning from '../errors/ClockWarning';
+import RepeatNotices from './RepeatNotices';
+
+interface ResultDetailsProps {
+  scan: Scan;
+  repeatNotice: ScanResult['repeatNotice'];
+  onRescan(): void;
+}
+
+export default function ResultDetails({
+  scan,
+  repeatNotice,
+  onRescan,
+}: ResultDetailsProps) {
+  const { t } = useTranslation();
+
+  const announcement = [
+    t(`common.verdict.${scan.verdict}`),
+    formatAge(scan, t),
+    ...scan.flags.map(flag => t(`common.flag.${flag.code}`)),
+    ...(repeatNotice ? [t('result.repeat.seenTitle')] : []),
+  ].join('. ');
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  return (
+    <>
+      <ClockWarning />
+      {repeatNotice && <RepeatNotices {...repeatNotice} />}
+      <FlagList scan={scan} />
+      <DocumentCard scan={scan} />
+      {scan.flags.length > 0 && (
+        <TextButton
+          icon="repeat"
+          label={t('result.rescan')}
+          onPress={onRescan}
+        />
+      )}
+    </>
+  );
+}
