@@ -45,6 +45,12 @@ describe('agreement between frames', () => {
     expect(captureFlagCodes([OTHER_NAME, misread])).toEqual(['NAME_MISMATCH']);
   });
 
+  test('frames need to agree on only one of two mismatching parts', () => {
+    const frame = createFrame({ name: '1 OSPREY\n2 DENISE' });
+    const misread = createFrame({ name: '1 OSPREY\n2 DFNIS' });
+    expect(captureFlagCodes([frame, misread])).toEqual(['NAME_MISMATCH']);
+  });
+
   test('a matching frame passes after a misread', () => {
     expect(captureFlagCodes([OTHER_DOB, GENUINE])).toEqual([]);
   });
@@ -91,6 +97,12 @@ describe('agreement between frames', () => {
     expect(captureFlagCodes([givenNamesOnly, givenNamesOnly, GENUINE])).toEqual(
       [],
     );
+  });
+
+  test("frames that miss the last name's line do not flag a name that matched", () => {
+    const noDate = createFrame({ dates: '' });
+    const glare = createFrame({ name: 'MARTA JOY' });
+    expect(captureFlagCodes([noDate, glare, glare, glare])).toBeNull();
   });
 
   test('three frames flag an unlabelled two-word name', () => {

@@ -86,6 +86,9 @@ describe('forms of one name', () => {
     ['McKAY\nJ0SE', 'JOSE', 'MCKAY'],
     ['1 KESTREL\n2 MARTA LANE', 'MARTA', 'KESTREL'],
     ['Ee, MARTA KESTREL', 'MARTA', 'KESTREL'],
+    ['KESTREL SR, Marta J', 'MARTA', 'KESTREL'],
+    ['KESTREL\nJoy', 'JOY', 'KESTREL'],
+    ['First name: MARTA\nMiddle name: JOY\nKESTREL', 'MARTA', 'KESTREL'],
     ['MARTA ST CYR', 'MARTA', 'ST CYR'],
   ])('%j matches %s %s', (name, firstName, lastName) => {
     expect(scanCard({ name }, { firstName, lastName })).toEqual([]);
@@ -109,6 +112,27 @@ test.each([
       address: '418 Linden Ave\nDayton, OH 45402',
     }),
   ).toEqual([]);
+});
+
+test.each(['KESTREL\nJoy', '1 KESTREL\n2Joy'])(
+  'a different first name is flagged when its case is misread, as in %j',
+  name => {
+    expect(scanCard({ name })).toEqual(MISMATCH);
+  },
+);
+
+test('a signature does not pass a card that is printed in title case', () => {
+  expect(
+    scanCard({
+      name: 'OSPREY, Marta Joy',
+      address: '418 Linden Ave\nDayton, OH 45402',
+      footer: 'Marta Kestrel',
+    }),
+  ).toEqual(MISMATCH);
+});
+
+test('an unknown word between the last and first name is no reading', () => {
+  expect(scanCard({ name: 'KESTREL\nEXCELSIOR\nMARTA JOY' })).toBeNull();
 });
 
 test('month names are not read as a name', () => {
@@ -150,8 +174,8 @@ describe("the barcode's name elsewhere on the card", () => {
     ['KESTREL', { address: '1 KESTREL LANE\nDAYTON, OH 45402' }],
     ['KESTREL', { address: '418 LINDEN AVE\nKESTREL, OH 45402' }],
     ['KESTREL', { address: '418 LINDEN AVE\nKESTREL\nOH 45402' }],
-    ['KESTREL', { address: 'KESTREL WAY\nDONOR\nDAYTON, OH 45402' }],
     ['KESTREL', { address: '418 LINDEN AVE\nDONOR\nKESTRE!, OH 45402' }],
+    ['KESTREL', { address: 'KESTREL\nDAYTON, OH 45402 DONOR' }],
     ['BROWN', { footer: 'EYES BROWN' }],
     ['WASHINGTON', { heading: 'WASHINGTON' }],
   ])('%s in %j is not the printed name', (lastName, frame) => {
@@ -171,12 +195,15 @@ describe("the barcode's name elsewhere on the card", () => {
     expect(scanCard({ name: 'EXCELSIOR MARTA KESTREL' })).toBeNull();
   });
 
-  test.each(['418 LINDEN AVE\nDONOR\nKESTREL,', 'KESTREL, 45402'])(
-    'the partly legible address %j is inconclusive',
-    address => {
-      expect(scanCard({ name: 'OSPREY\nMARTA', address })).toBeNull();
-    },
-  );
+  test.each([
+    '418 LINDEN AVE\nDONOR\nKESTREL,',
+    'KESTREL, 45402',
+    'KESTREL WAY\nDONOR\nDAYTON, OH 45402',
+    'KESTREL',
+    'KESTREL\nDAYTON',
+  ])('the partly legible address %j is inconclusive', address => {
+    expect(scanCard({ name: 'OSPREY\nMARTA', address })).toBeNull();
+  });
 
   test('a name between the first and last words is inconclusive', () => {
     expect(scanCard({ name: 'MARTA KESTREL OSPREY' })).toBeNull();
@@ -220,6 +247,9 @@ describe('a partly legible name', () => {
     'MARTA\nMarta Kestrel',
     'MARTA\nMorla Kestrel',
     'KESTREL\nMarta Kestrel',
+    'MARTA LOUISE',
+    'MARTA\nLOUISE',
+    'MARTA JOY\nMarta Kestrel',
   ])('%j is no reading', name => {
     expect(scanCard({ name })).toBeNull();
   });
@@ -267,7 +297,6 @@ describe('text blocks in any order', () => {
   test.each([
     [['KESTREL\nMARTA JOY'], []],
     [['1 KESTREL', '2 MARTA JOY'], []],
-    [['KESTREL', 'MARTA JOY'], []],
     [['MARTA JOY KESTREL'], []],
     [['OSPREY\nMARTA JOY'], MISMATCH],
     [['MARTA JOY OSPREY'], MISMATCH],

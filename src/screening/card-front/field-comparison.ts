@@ -6,8 +6,8 @@ export type FieldComparison =
   | { status: 'unread' }
   | {
       status: 'mismatch';
-      /** Two frames agree when this is equal. */
-      printedValue: string;
+      /** The differing parts of the field. Two frames agree when they share one. */
+      printedValues: string[];
       flag: Flag;
       /** True when the frame shows the barcode's value in another field. */
       isEncodedValueElsewhere?: boolean;

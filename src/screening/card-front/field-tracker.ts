@@ -24,10 +24,14 @@ export class FieldTracker {
       this.isMatched = this.canMatch;
       return;
     }
-    const { printedValue, flag, isEncodedValueElsewhere, canBeMissedLine } =
+    const { printedValues, flag, isEncodedValueElsewhere, canBeMissedLine } =
       comparison;
-    const frameCount = (this.frameCountByValue.get(printedValue) ?? 0) + 1;
-    this.frameCountByValue.set(printedValue, frameCount);
+    if (canBeMissedLine && this.isMatched) {
+      return;
+    }
+    const frameCount = Math.max(
+      ...[...new Set(printedValues)].map(value => this.countFrame(value)),
+    );
     this.agreeingFrameCount = Math.max(this.agreeingFrameCount, frameCount);
     this.isMatched = false;
     if (isEncodedValueElsewhere) {
@@ -36,5 +40,12 @@ export class FieldTracker {
     if (frameCount >= FRAMES_TO_FLAG + (canBeMissedLine ? 1 : 0)) {
       this.flag = flag;
     }
+  }
+
+  /** Increments and returns the number of frames that show `value`. */
+  private countFrame(value: string): number {
+    const frameCount = (this.frameCountByValue.get(value) ?? 0) + 1;
+    this.frameCountByValue.set(value, frameCount);
+    return frameCount;
   }
 }

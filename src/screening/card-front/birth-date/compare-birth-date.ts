@@ -76,7 +76,7 @@ export function compareBirthDate(
   const printedDate = formatCalendarDate(mismatch);
   return {
     status: 'mismatch',
-    printedValue: mismatch,
+    printedValues: [mismatch],
     isEncodedValueElsewhere:
       cardDates.includes(dob) && !isSimilarDate(dob, mismatch),
     flag: {

@@ -1,23 +1,18 @@
 import type { FieldComparison } from '../field-comparison';
+import { findAddressLines, type AddressLines } from './address-lines';
 import type { EncodedName } from './encoded-name';
-import { listFieldPairCandidates } from './field-pair-candidates';
-import { joinLetters, trimStrayWords } from './match-name-part';
-import type { NameCandidate } from './name-candidate';
-import { findNameFields } from './name-fields';
-import { listSingleFieldCandidates } from './single-field-candidates';
-
-/** The evidence that a candidate is the printed name. */
-const SCORES = {
-  layout: { delimited: 3, undelimited: 1, scattered: 0 },
-  perStrongMatch: 3,
-  perLabel: 3,
-  aboveAddress: 2,
-  ambiguous: -4,
-};
-/** A match needs more than its layout, or than one strong part. */
-const MIN_MATCH_SCORE = 5;
-/** A mismatch's lead over a candidate that spells the barcode's name. */
-const MIN_MISMATCH_LEAD = SCORES.aboveAddress + 1;
+import { canBeGivenNames, isLastNameMissing } from './missing-last-name';
+import { listNameCandidates } from './name-candidates';
+import { selectNameFields } from './name-fields';
+import {
+  countMatches,
+  isDisjoint,
+  selectPrintedName,
+  type PrintedName,
+} from './printed-name';
+import { trimShortWords } from './short-words';
+import { joinLetters, tokenizeLine } from './tokenize-line';
+import { findWordRuns } from './word-runs';
 
 /** What the frame's other fields show. */
 interface FrameContext {
@@ -25,87 +20,57 @@ interface FrameContext {
   hasBirthDateMismatch: boolean;
 }
 
-function countStrongMatches({ first, last }: NameCandidate): number {
-  return Number(first.match === 'strong') + Number(last.match === 'strong');
+function isInNamePosition({ hasLabel, isAboveAddress }: PrintedName) {
+  return hasLabel || isAboveAddress;
 }
 
-function scoreCandidate(candidate: NameCandidate): number {
+/** False when nothing shows that the words of `name` are a name at all. */
+function isIdentified(name: PrintedName, context: FrameContext): boolean {
   return (
-    SCORES.layout[candidate.layout] +
-    countStrongMatches(candidate) * SCORES.perStrongMatch +
-    candidate.labelCount * SCORES.perLabel +
-    (candidate.isAboveAddress ? SCORES.aboveAddress : 0) +
-    (candidate.isAmbiguous ? SCORES.ambiguous : 0)
+    countMatches(name, ['strong']) > 0 ||
+    (context.isFront &&
+      (isInNamePosition(name) || context.hasBirthDateMismatch))
   );
 }
 
-/** Returns -Infinity for no candidates. */
-function getTopScore(candidates: NameCandidate[]): number {
-  return Math.max(...candidates.map(scoreCandidate));
-}
-
-function isMismatch({ first, last }: NameCandidate): boolean {
-  return first.match === 'none' || last.match === 'none';
-}
-
-/** A partial first name may be a middle name, and ambiguous text a signature. */
-function isMatch(candidate: NameCandidate): boolean {
-  const { first, last, isAmbiguous } = candidate;
-  const isUncertain =
-    first.match === 'partial' || (last.match === 'partial' && isAmbiguous);
-  return !isMismatch(candidate) && !isUncertain;
-}
-
-function spellsEncodedName({
-  first,
-  last,
-  isAmbiguous,
-}: NameCandidate): boolean {
-  return [first, last].every(
-    ({ match }) => match === 'strong' || (match === 'partial' && !isAmbiguous),
-  );
-}
-
-/** True when `candidate` is identified as the name well enough to flag. */
-function isIdentified(
-  candidate: NameCandidate,
-  { isFront, hasBirthDateMismatch }: FrameContext,
-): boolean {
-  const { isAmbiguous, layout, labelCount, isAboveAddress } = candidate;
-  if (isAmbiguous || layout === 'scattered') {
-    return false;
-  }
+/** True when the matching words may be a middle name or a street. */
+function isMatchUncertain(name: PrintedName, address: AddressLines | null) {
+  const { firstMatch, lastMatch, layout } = name;
+  const isLastNameDelimited = layout !== 'spaces' && isInNamePosition(name);
+  const canLastNameBeStreet =
+    layout === 'lastBelow' && !address?.isStreetLegible;
   return (
-    countStrongMatches(candidate) > 0 ||
-    (isFront && (labelCount > 0 || isAboveAddress || hasBirthDateMismatch))
+    layout === 'scattered' ||
+    firstMatch === 'partial' ||
+    (lastMatch === 'partial' && !isLastNameDelimited) ||
+    canLastNameBeStreet
   );
 }
 
 function describeMismatch(
-  { first, last, layout, labelCount }: NameCandidate,
+  name: PrintedName,
   encoded: EncodedName,
 ): FieldComparison {
-  const mismatchedWords = [
-    ...(first.match === 'none' ? trimStrayWords(first.words).slice(0, 1) : []),
-    ...(last.match === 'none' ? trimStrayWords(last.words) : []),
-  ];
-  const printedName = [...first.words, ...last.words]
+  const { firstWords, lastWords, firstMatch, lastMatch } = name;
+  const printedValues: string[] = [];
+  if (firstMatch === 'none') {
+    printedValues.push(trimShortWords(firstWords)[0].letters);
+  }
+  if (lastMatch === 'none') {
+    printedValues.push(joinLetters(trimShortWords(lastWords)));
+  }
+  const displayText = [...firstWords, ...lastWords]
     .map(word => word.text)
     .join(' ')
     .replace(/ ?,/g, '')
     .replace(/- /g, '-');
   return {
     status: 'mismatch',
-    printedValue: joinLetters(mismatchedWords),
-    // Without the last name's line, "FIRST MIDDLE" reads as "FIRST LAST".
-    canBeMissedLine:
-      layout === 'undelimited' &&
-      labelCount === 0 &&
-      first.match === 'strong' &&
-      first.words.length + last.words.length === 2,
+    printedValues,
+    canBeMissedLine: canBeGivenNames(name),
     flag: {
       code: 'NAME_MISMATCH',
-      detail: `Card says ${printedName}, barcode says ${encoded.displayText}`,
+      detail: `Card says ${displayText}, barcode says ${encoded.displayText}`,
     },
   };
 }
@@ -116,25 +81,21 @@ export function compareName(
   encoded: EncodedName,
   context: FrameContext,
 ): FieldComparison {
-  const fields = findNameFields(lines, encoded);
-  const candidates = fields
-    .flatMap(field => listSingleFieldCandidates(field, encoded))
-    .concat(listFieldPairCandidates(fields, encoded));
-  const mismatches = candidates.filter(
-    candidate => isMismatch(candidate) && isIdentified(candidate, context),
+  const address = findAddressLines(lines);
+  const runs = findWordRuns(
+    lines.map(line => tokenizeLine(line, encoded.words)),
   );
-  const matchScore = getTopScore(candidates.filter(isMatch));
-  const mismatchScore = getTopScore(mismatches);
-  if (matchScore > mismatchScore && matchScore >= MIN_MATCH_SCORE) {
-    return { status: 'match' };
-  }
+  const fields = selectNameFields(runs, address, encoded);
+  const candidates = listNameCandidates(fields, encoded);
+  const name = selectPrintedName(candidates, encoded);
 
-  const mismatch = mismatches.find(
-    candidate => scoreCandidate(candidate) === mismatchScore,
-  );
-  const lead =
-    mismatchScore - getTopScore(candidates.filter(spellsEncodedName));
-  return mismatch && mismatchScore > matchScore && lead >= MIN_MISMATCH_LEAD
-    ? describeMismatch(mismatch, encoded)
-    : { status: 'unread' };
+  if (!name || !isIdentified(name, context)) {
+    return { status: 'unread' };
+  }
+  if (countMatches(name, ['none']) === 0) {
+    return { status: isMatchUncertain(name, address) ? 'unread' : 'match' };
+  }
+  return isDisjoint(name) || isLastNameMissing(name, runs, encoded)
+    ? { status: 'unread' }
+    : describeMismatch(name, encoded);
 }

@@ -1,35 +1,18 @@
 import { distance } from 'fastest-levenshtein';
 import type { EncodedNamePart } from './encoded-name';
-import type { Token } from './tokenize-line';
+import { isShortWord, trimShortWords } from './short-words';
+import { joinLetters, type Token } from './tokenize-line';
 
 /**
  * - `strong`: close enough to identify the words as the name.
- * - `partial`: as close, but the field has further words.
- * - `weak`: a match only once position or labels have identified the words.
+ * - `partial`: as close, but with further words.
+ * - `weak`: a match only once something else has identified the words.
  */
 export type PartMatch = 'strong' | 'partial' | 'weak' | 'none';
 
 const MAX_EDIT_DISTANCE = 2;
 /** A strong match allows one edit for each this many letters. */
 const LETTERS_PER_EDIT = 4;
-/** A word this short may be an initial, a misread label or noise. */
-export const MAX_STRAY_LENGTH = 2;
-
-export function joinLetters(words: Token[]): string {
-  return words.reduce((letters, word) => letters + word.letters, '');
-}
-
-export function isStrayWord({ kind, letters }: Token): boolean {
-  return kind === 'suffix' || letters.length <= MAX_STRAY_LENGTH;
-}
-
-/** Removes stray words from both ends of `words`, unless all are stray. */
-export function trimStrayWords(words: Token[]): Token[] {
-  const isKept = words.map(word => !isStrayWord(word));
-  return isKept.includes(true)
-    ? words.slice(isKept.indexOf(true), isKept.lastIndexOf(true) + 1)
-    : words;
-}
 
 function isWithinDistance(
   printed: string,
@@ -83,8 +66,8 @@ export function matchLastName(
   const ranges = findCloseRanges(words, encoded);
   const isWholeField = ranges.some(
     ({ start, end }) =>
-      words.slice(0, start).every(isStrayWord) &&
-      words.slice(end).every(isStrayWord),
+      words.slice(0, start).every(isShortWord) &&
+      words.slice(end).every(isShortWord),
   );
   if (isWholeField) {
     return 'strong';
@@ -93,7 +76,7 @@ export function matchLastName(
     return 'partial';
   }
   const isMatch =
-    isWeakMatch(words, encoded) || isWeakMatch(trimStrayWords(words), encoded);
+    isWeakMatch(words, encoded) || isWeakMatch(trimShortWords(words), encoded);
   return isMatch ? 'weak' : 'none';
 }
 
@@ -110,13 +93,13 @@ export function matchFirstName(
     return 'weak';
   }
   const ranges = findCloseRanges(words, encoded);
-  if (ranges.some(({ start }) => words.slice(0, start).every(isStrayWord))) {
+  if (ranges.some(({ start }) => words.slice(0, start).every(isShortWord))) {
     return 'strong';
   }
   if (ranges.length > 0 && !isStartKnown) {
     return 'partial';
   }
-  const trimmed = trimStrayWords(words);
+  const trimmed = trimShortWords(words);
   const isMatch = trimmed.some((_word, index) =>
     isWeakMatch(trimmed.slice(0, index + 1), encoded),
   );

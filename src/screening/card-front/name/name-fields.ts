@@ -1,129 +1,133 @@
-import { findAddressLines, type AddressLines } from './address-lines';
+import type { AddressLines } from './address-lines';
+import { JURISDICTION_NAMES } from './card-vocabulary';
 import type { EncodedName } from './encoded-name';
-import { isAmbiguousRun, isLastNameAsStreet, isNoise } from './run-filters';
-import { tokenizeLine, type Token } from './tokenize-line';
-import { findWordRuns, type WordRun } from './word-runs';
-import { joinWrappedRuns } from './wrapped-runs';
+import { findCloseRanges } from './match-name-part';
+import { canBeName } from './short-words';
+import { joinLetters } from './tokenize-line';
+import type { WordRun } from './word-runs';
 
 /** A word run that may hold the name or a part of it. */
 export interface NameField extends WordRun {
-  /** True when it may be a heading, an address, a signature or a fragment. */
-  isAmbiguous: boolean;
   /** True for the one field that directly precedes the address. */
   isAboveAddress: boolean;
   isBelowAddress: boolean;
 }
 
 // These bound the number of name candidates per frame.
-const MAX_FIELD_COUNT = 20;
+const MAX_FIELD_COUNT = 12;
 const MAX_WORDS_PER_FIELD = 8;
-const MAX_WORDS_PER_FRAME = 36;
 
+const TITLE_LINE_COUNT = 3;
 /** Allows for a label and another column between the name and the address. */
 const MAX_LINES_TO_ADDRESS = 3;
 
-function limitRuns(runs: WordRun[]): WordRun[] {
-  let wordCount = 0;
-  return runs
-    .filter(run => run.words.length <= MAX_WORDS_PER_FIELD)
-    .slice(0, MAX_FIELD_COUNT)
-    .filter(run => {
-      wordCount += run.words.length;
-      return wordCount <= MAX_WORDS_PER_FRAME;
-    });
-}
-
-function hasEncodedWord({ words }: NameField, encoded: EncodedName): boolean {
+function hasEncodedWord({ words }: WordRun, encoded: EncodedName): boolean {
   return words.some(word => encoded.words.has(word.letters));
 }
 
-/** A misread label holds neither part of the name, and a signature both. */
-function holdsOneEncodedPart(
-  { words }: NameField,
-  encoded: EncodedName,
-): boolean {
-  const heldParts = [encoded.first, encoded.last].filter(part =>
-    words.some(word => part.words.includes(word.letters)),
-  );
-  return heldParts.length === 1;
-}
-
-function printsNameInCapitals(
-  fields: NameField[],
-  address: AddressLines,
-  encoded: EncodedName,
-): boolean {
-  const clearFields = fields.filter(field => !field.isAmbiguous);
-  const encodedFields = clearFields.filter(field =>
-    hasEncodedWord(field, encoded),
-  );
-  if (encodedFields.some(field => field.isUpperCase)) {
-    return true;
-  }
-  if (encodedFields.some(field => field.label !== null)) {
-    return false;
-  }
-  return clearFields.some(
-    field =>
-      field.isUpperCase &&
-      (field.label !== null || (!address.isTitleCase && !field.isBelowAddress)),
+function removeAddress(runs: WordRun[], address: AddressLines | null) {
+  return runs.filter(
+    ({ lineIndex }) =>
+      !address ||
+      lineIndex < address.firstIndex ||
+      lineIndex > address.lastIndex,
   );
 }
 
-function createFields(
-  tokenLines: Token[][],
-  address: AddressLines,
+/** Removes the issuer's name, and the rest of each title or notice. */
+function removeHeadings(runs: WordRun[], encoded: EncodedName): WordRun[] {
+  const issuerRun = runs.find(
+    run =>
+      JURISDICTION_NAMES.has(joinLetters(run.words)) &&
+      run.label === null &&
+      (run.lineIndex < TITLE_LINE_COUNT || !hasEncodedWord(run, encoded)),
+  );
+  const isNotice = (run: WordRun) =>
+    run.isBesideHeading && run.label === null && !hasEncodedWord(run, encoded);
+  return runs.filter(run => run !== issuerRun && !isNotice(run));
+}
+
+/**
+ * Mixed case is a signature or a misread label, except above the address of a
+ * card that does not print in capitals.
+ */
+function removeMixedCase(
+  runs: WordRun[],
+  address: AddressLines | null,
   encoded: EncodedName,
+): WordRun[] {
+  const precedesAddress = (run: WordRun) =>
+    !address || run.lineIndex < address.firstIndex;
+  const isPrintedInCapitals =
+    !address?.isTitleCase &&
+    runs.some(
+      run =>
+        !run.isMixedCase &&
+        (precedesAddress(run) || hasEncodedWord(run, encoded)),
+    );
+  return runs.filter(
+    run => !run.isMixedCase || (!isPrintedInCapitals && precedesAddress(run)),
+  );
+}
+
+/** True when a part of the barcode's name spans `upper` and `lower`. */
+function isWrapped(upper: WordRun, lower: WordRun, encoded: EncodedName) {
+  const words = [...upper.words, ...lower.words];
+  const breakIndex = upper.words.length;
+  return [encoded.last, encoded.first].some(part => {
+    const ranges = findCloseRanges(words, part);
+    return (
+      ranges.length > 0 &&
+      ranges.every(({ start, end }) => start < breakIndex && end > breakIndex)
+    );
+  });
+}
+
+/** Joins the two lines of a long name. */
+function joinWrappedRuns(runs: WordRun[], encoded: EncodedName): WordRun[] {
+  const joined: WordRun[] = [];
+  for (const run of runs) {
+    const previous = joined[joined.length - 1];
+    if (previous && isWrapped(previous, run, encoded)) {
+      joined[joined.length - 1] = {
+        ...previous,
+        words: [...previous.words, ...run.words],
+        lineIndex: run.lineIndex,
+      };
+    } else {
+      joined.push(run);
+    }
+  }
+  return joined;
+}
+
+function locateFields(
+  runs: WordRun[],
+  address: AddressLines | null,
 ): NameField[] {
-  const runs = findWordRuns(tokenLines).filter(
-    run => !isNoise(run, encoded) && !isLastNameAsStreet(run.words, encoded),
-  );
-  return joinWrappedRuns(limitRuns(runs), encoded).map(run => ({
+  const addressIndex = address?.firstIndex ?? Infinity;
+  const nearestRun = runs.filter(run => run.lineIndex < addressIndex).pop();
+  return runs.map(run => ({
     ...run,
-    isAmbiguous: isAmbiguousRun(run, address, encoded),
-    isAboveAddress: false,
-    isBelowAddress:
-      address.startIndex >= 0 && run.lineIndex > address.startIndex,
+    isAboveAddress:
+      run === nearestRun &&
+      addressIndex - run.lineIndex <= MAX_LINES_TO_ADDRESS,
+    isBelowAddress: run.lineIndex > addressIndex,
   }));
 }
 
-/** Returns the text in `lines` that may be a name, in reading order. */
-export function findNameFields(
-  lines: string[],
+/** Returns the `runs` that may hold the name or a part of it, in reading order. */
+export function selectNameFields(
+  runs: WordRun[],
+  address: AddressLines | null,
   encoded: EncodedName,
 ): NameField[] {
-  const address = findAddressLines(lines);
-  const tokenLines = lines.map((line, lineIndex) =>
-    address.recognizedIndexes.includes(lineIndex)
-      ? []
-      : tokenizeLine(line, encoded.words),
-  );
-  let fields = createFields(tokenLines, address, encoded);
-
-  // Beside a name in capitals, other text is a misread label or a signature.
-  if (
-    fields.some(field => !field.isUpperCase) &&
-    printsNameInCapitals(fields, address, encoded)
-  ) {
-    const otherFields = fields.filter(
-      field => !field.isUpperCase && !holdsOneEncodedPart(field, encoded),
-    );
-    for (const token of otherFields.flatMap(field => field.words)) {
-      token.kind = 'other';
-    }
-    // The second pass gives the labels of those lines to the fields below them.
-    fields = createFields(tokenLines, address, encoded);
-    for (const field of fields) {
-      field.isAmbiguous ||= !field.isUpperCase && field.label === null;
-    }
-  }
-
-  const nearest = fields
-    .filter(field => !field.isAmbiguous && field.lineIndex < address.startIndex)
-    .pop();
-  if (nearest) {
-    nearest.isAboveAddress =
-      address.startIndex - nearest.lineIndex <= MAX_LINES_TO_ADDRESS;
-  }
-  return fields;
+  let fields = runs
+    .filter(({ words }) => words.length <= MAX_WORDS_PER_FIELD)
+    .filter(({ words }) => canBeName(words, encoded));
+  fields = removeHeadings(fields, encoded);
+  fields = removeMixedCase(fields, address, encoded);
+  fields = removeAddress(fields, address);
+  fields = joinWrappedRuns(fields.slice(0, MAX_FIELD_COUNT), encoded);
+  return locateFields(fields, address);
 }

@@ -16,12 +16,13 @@ export interface Token {
   /** `text`, normalized. */
   letters: string;
   /** Only a `word` can be part of a name. */
-  kind: 'word' | 'suffix' | 'heading' | 'other' | NameLabel;
+  kind: 'word' | 'heading' | 'other' | NameLabel;
 }
 
 const TOKEN_PATTERN = /[^\s,.:;/-]+\.?(?: ?[,-])?/g;
 // II and III are often recognized with l, 1 or H.
-const SUFFIX_PATTERN = /^(?:JR|SR|IV|I[IL1]|[HIL1]{3}|2ND|3RD)$/;
+const SUFFIX_PATTERN =
+  /(?:^| )(?:JR|SR|IV|I[IL1]|[HIL1]{3}|2ND|3RD)\.?(?=[ ,]|$)/gi;
 const DIGIT_LOOKALIKES: Record<string, string> = {
   0: 'O',
   1: 'I',
@@ -32,8 +33,14 @@ const DIGIT_LOOKALIKES: Record<string, string> = {
 /** Makes each label one token: splits "2JOSE", and joins "Last name". */
 function isolateLabels(line: string): string {
   return line
-    .replace(/(^| )(\d\d?|[a-z]{1,2})(?=[A-Z]['A-Z]+\b)/g, '$1$2 ')
+    .replace(/(^| )(\d\d?|[a-z]{1,2})(?=[A-Z]['A-Za-z]+\b)/g, '$1$2 ')
     .replace(/(FIRST|LAST) (NAME)S?/gi, '$1$2');
+}
+
+function removeSuffixes(line: string, encodedWords: Set<string>): string {
+  return line.replace(SUFFIX_PATTERN, suffix =>
+    encodedWords.has(normalizeName(suffix)) ? suffix : '',
+  );
 }
 
 /** Repairs a single look-alike digit in a word, as in "J0SE". */
@@ -56,9 +63,6 @@ function classifyToken(text: string, letters: string): Token['kind'] {
   if (HEADING_WORDS.has(letters)) {
     return 'heading';
   }
-  if (SUFFIX_PATTERN.test(letters)) {
-    return 'suffix';
-  }
   // No card prints a name in lower case, but small labels are recognized so.
   const isMisreadLabel = text === text.toLowerCase();
   const isOther =
@@ -76,7 +80,8 @@ function classifyToken(text: string, letters: string): Token['kind'] {
 export function tokenizeLine(line: string, encodedWords: Set<string>): Token[] {
   const tokens: Token[] = [];
   let isFieldValue = false;
-  for (const rawText of isolateLabels(line).match(TOKEN_PATTERN) ?? []) {
+  const cleanLine = removeSuffixes(isolateLabels(line), encodedWords);
+  for (const rawText of cleanLine.match(TOKEN_PATTERN) ?? []) {
     const text = repairLetters(rawText);
     const letters = normalizeName(text);
     if (letters === '') {
@@ -89,4 +94,8 @@ export function tokenizeLine(line: string, encodedWords: Set<string>): Token[] {
     isFieldValue = kind === 'other' && WORD_FIELD_LABELS.has(letters);
   }
   return tokens;
+}
+
+export function joinLetters(words: Token[]): string {
+  return words.map(word => word.letters).join('');
 }

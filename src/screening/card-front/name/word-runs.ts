@@ -5,38 +5,42 @@ export interface WordRun {
   words: Token[];
   lineIndex: number;
   label: NameLabel | null;
-  isUpperCase: boolean;
+  isMixedCase: boolean;
   isBesideHeading: boolean;
 }
 
 /** The recognizer often gets the case of a shorter word wrong. */
 const MIN_LENGTH_FOR_CASE = 3;
+/** Letters with a similar outline in both cases, so that JOY is read as "Joy". */
+const CASELESS_WORD = /^[A-Z][CIJKMOPSUVWXYZ]+$/;
 
-function isUpperCaseWord({ text }: Token): boolean {
-  return text.replace(/[a-z]/g, '').length > text.length / 2;
+function isMixedCaseWord({ text }: Token): boolean {
+  return text.replace(/[a-z]/g, '').length <= text.length / 2;
 }
 
-function hasReliableCase({ letters }: Token): boolean {
-  return letters.length >= MIN_LENGTH_FOR_CASE;
-}
-
-/** A change of case ends a run, except after a comma, as in "DOE, Jane". */
-function continuesRun(runTokens: Token[], token: Token): boolean {
-  if (token.kind !== 'word') {
-    return token.kind === 'suffix';
-  }
-  const previous = runTokens.filter(hasReliableCase).pop();
+function hasReliableCase(word: Token): boolean {
   return (
-    !previous ||
-    !hasReliableCase(token) ||
-    previous.kind === 'suffix' ||
-    runTokens[runTokens.length - 1].text.endsWith(',') ||
-    isUpperCaseWord(previous) === isUpperCaseWord(token)
+    word.letters.length >= MIN_LENGTH_FOR_CASE &&
+    !(isMixedCaseWord(word) && CASELESS_WORD.test(word.letters))
   );
 }
 
-/** Combines the name labels in `tokens`: "last" with "first" is "full". */
-function combineLabels(tokens: Token[]): NameLabel | null {
+/** A change of case ends a run, except after a comma, as in "DOE, Jane". */
+function continuesRun(words: Token[], token: Token | undefined): boolean {
+  if (token?.kind !== 'word') {
+    return false;
+  }
+  const previous = words.filter(hasReliableCase).pop();
+  return (
+    !previous ||
+    !hasReliableCase(token) ||
+    previous.text.endsWith(',') ||
+    isMixedCaseWord(previous) === isMixedCaseWord(token)
+  );
+}
+
+/** Returns the name label in `tokens`. "last" with "first" is "full". */
+function findLabel(tokens: Token[]): NameLabel | null {
   const hasLast = tokens.some(({ kind }) => kind === 'last');
   const hasFirst = tokens.some(({ kind }) => kind === 'first');
   if (hasLast !== hasFirst) {
@@ -45,20 +49,11 @@ function combineLabels(tokens: Token[]): NameLabel | null {
   return hasLast || tokens.some(({ kind }) => kind === 'full') ? 'full' : null;
 }
 
-/** A line of labels without values. A lone digit is too often noise. */
-function isLabelLine(tokens: Token[]): boolean {
-  return (
-    tokens.every(({ kind }) => kind !== 'word') &&
-    combineLabels(tokens.filter(({ letters }) => letters.length > 1)) !== null
-  );
-}
-
-function findLabelAbove(lines: Token[][], lineIndex: number): NameLabel | null {
-  let topIndex = lineIndex;
-  while (topIndex > 0 && isLabelLine(lines[topIndex - 1])) {
-    topIndex -= 1;
-  }
-  return combineLabels(lines.slice(topIndex, lineIndex).flat());
+/** Returns the label of a line without words. A lone digit is too often noise. */
+function findHeaderLabel(tokens: Token[] = []): NameLabel | null {
+  return tokens.some(({ kind }) => kind === 'word')
+    ? null
+    : findLabel(tokens.filter(({ letters }) => letters.length > 1));
 }
 
 /** Returns the word runs of the tokenized `lines`, in reading order. */
@@ -71,22 +66,18 @@ export function findWordRuns(lines: Token[][]): WordRun[] {
         return;
       }
       let end = start + 1;
-      while (
-        end < tokens.length &&
-        continuesRun(tokens.slice(start, end), tokens[end])
-      ) {
+      while (continuesRun(tokens.slice(start, end), tokens[end])) {
         end += 1;
       }
       const words = tokens.slice(start, end);
+      const casedWords = words.filter(hasReliableCase);
       runs.push({
         words,
         lineIndex,
         label:
-          combineLabels(tokens.slice(previousEnd, start)) ??
-          findLabelAbove(lines, lineIndex),
-        isUpperCase:
-          !words.some(hasReliableCase) ||
-          words.filter(hasReliableCase).some(isUpperCaseWord),
+          findLabel(tokens.slice(previousEnd, start)) ??
+          findHeaderLabel(lines[lineIndex - 1]),
+        isMixedCase: casedWords.length > 0 && casedWords.every(isMixedCaseWord),
         isBesideHeading:
           tokens[start - 1]?.kind === 'heading' ||
           tokens[end]?.kind === 'heading',
