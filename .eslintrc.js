@@ -1,4 +1,4 @@
-// For each directory of src/, the directories of src/ that it may import.
+// For each directory of src/, the directories whose index.ts it may import.
 const ALLOWED_IMPORTS = {
   screening: [],
   types: ['screening'],
@@ -17,7 +17,10 @@ const ALLOWED_IMPORTS = {
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowed]) => ({
   target: `./src/${layer}`,
   from: './src',
-  except: [layer, ...allowed].map(directory => `./${directory}`),
+  except: [
+    `./${layer}`,
+    ...allowed.map(directory => `./${directory}/index.ts`),
+  ],
   message: 'See the import rule in docs/architecture.md.',
 }));
 

@@ -3,11 +3,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
-import { DevicesContext } from './src/hooks/useDevices';
+import { DevicesContext } from './src/hooks';
 import './src/i18n';
 import RootLayout from './src/navigation/RootLayout';
-import { createStore } from './src/redux/store/createStore';
-import type { Devices } from './src/services/devices';
+import { createStore } from './src/redux';
+import type { Devices } from './src/services';
 
 interface AppProps {
   devices: Devices;

@@ -1,11 +1,12 @@
 import type {
   DocumentType,
-  FlagCode,
   IncidentCategory,
   ScanFilter,
   ScanMode,
   Verdict,
 } from '../types';
+
+export { FLAG_CODES } from '../screening';
 
 export const DOCUMENT_TYPES: DocumentType[] = ['dl', 'passport'];
 export const SCAN_MODES: ScanMode[] = ['quick', 'deep'];
@@ -15,15 +16,6 @@ export const DECISION_FILTERS: NonNullable<ScanFilter['decision']>[] = [
   'admitted',
   'denied',
   'none',
-];
-
-export const FLAG_CODES: FlagCode[] = [
-  'UNDERAGE',
-  'EXPIRED',
-  'NAME_MISMATCH',
-  'DOB_MISMATCH',
-  'CHECKSUM_FAIL',
-  'PARSE_ERROR',
 ];
 
 export const INCIDENT_CATEGORIES: IncidentCategory[] = [

@@ -38,4 +38,4 @@ i18next.use(initReactI18next).init({
 });
 
 // Screens display a calendar date in the same format as flag details.
-export { formatCalendarDate } from '../screening/calendar-date';
+export { formatCalendarDate } from '../screening';

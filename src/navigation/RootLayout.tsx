@@ -1,10 +1,11 @@
 import { StatusBar } from 'react-native';
 import { CrashBoundary } from '../components';
-import { useEntitlementSync } from '../hooks/useEntitlementSync';
-import { useRecordMaintenance } from '../hooks/useRecordMaintenance';
-import { useSettings } from '../hooks/useSettings';
-import CrashScreen from '../screens/errors/CrashScreen';
-import SaveFailureToast from '../screens/errors/SaveFailureToast';
+import {
+  useEntitlementSync,
+  useRecordMaintenance,
+  useSettings,
+} from '../hooks';
+import { CrashScreen, SaveFailureToast } from '../screens';
 import { AppearanceContext } from '../themes';
 import RootNavigator from './RootNavigator';
 

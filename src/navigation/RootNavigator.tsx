@@ -1,15 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useDevices } from '../hooks/useDevices';
-import { useSettings } from '../hooks/useSettings';
-import PaywallScreen from '../screens/billing/PaywallScreen';
-import FirstLaunchScreen from '../screens/first-launch/FirstLaunchScreen';
-import HistoryScreen from '../screens/history/HistoryScreen';
-import ScanDetailScreen from '../screens/history/ScanDetailScreen';
-import IncidentFormScreen from '../screens/incidents/IncidentFormScreen';
-import IncidentsScreen from '../screens/incidents/IncidentsScreen';
-import ScanScreen from '../screens/scan/ScanScreen';
-import SettingsScreen from '../screens/settings/SettingsScreen';
+import { useDevices, useSettings } from '../hooks';
+import {
+  FirstLaunchScreen,
+  HistoryScreen,
+  IncidentFormScreen,
+  IncidentsScreen,
+  PaywallScreen,
+  ScanDetailScreen,
+  ScanScreen,
+  SettingsScreen,
+} from '../screens';
 import { navigationThemes } from '../themes';
 import type { RouteParams } from '../types';
 

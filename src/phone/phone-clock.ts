@@ -1,5 +1,5 @@
 import { uses24HourClock } from 'react-native-localize';
-import type { Clock } from '../services/clock/clock-port';
+import type { Clock } from '../services';
 
 export function createPhoneClock(): Clock {
   return {

@@ -1,5 +1,5 @@
 import BootSplash from 'react-native-bootsplash';
-import type { Devices } from '../services/devices';
+import type { Devices } from '../services';
 import { createPhoneCamera } from './camera/phone-camera';
 import DateTimePicker from './date-time-picker/DateTimePicker';
 import { createPhoneClock } from './phone-clock';

@@ -7,7 +7,7 @@ import {
   type HapticEvent,
   type HapticOptions,
 } from 'react-native-haptic-feedback';
-import type { Feedback } from '../services/feedback/feedback-port';
+import type { Feedback } from '../services';
 import type { Verdict } from '../types';
 
 const PULSE_GAP_MS = 110;

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import type { Network } from '../services/network/network-port';
+import type { Network } from '../services';
 
 export function createPhoneNetwork(): Network {
   // By default, the first listener makes NetInfo poll a Google URL.

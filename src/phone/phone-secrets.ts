@@ -7,7 +7,7 @@ import {
   STORAGE_TYPE,
 } from 'react-native-keychain';
 import { sha256 } from 'react-native-sha256';
-import type { Secrets } from '../services/secrets/secrets-port';
+import type { Secrets } from '../services';
 
 // The global that react-native-get-random-values installs.
 declare const crypto: { getRandomValues(bytes: Uint8Array): Uint8Array };

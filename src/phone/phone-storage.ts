@@ -4,7 +4,7 @@ import {
   existsMMKV,
   type MMKV,
 } from 'react-native-mmkv';
-import type { KeyValueStore, Storage } from '../services/storage/storage-port';
+import type { KeyValueStore, Storage } from '../services';
 
 // MMKV pads or truncates any other key, and stores plain text for an empty one.
 const AES_256_KEY_PATTERN = /^[ -~]{32}$/;

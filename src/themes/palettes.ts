@@ -3,7 +3,7 @@ const sharedColors = {
   pass: '#62C268',
   fail: '#FF4444',
   review: '#FFA500',
-  /** Text and icons on any of the fills above. */
+  /** Text and icons on the four colors above. */
   onFill: '#000000',
   scrim: '#000000B3',
 };

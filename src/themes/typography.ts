@@ -19,7 +19,7 @@ const displayScale = Math.min(
   clampScale(heightPercentageToDP(100) / REFERENCE_SCREEN.height, 0.7),
 );
 
-export const fonts = {
+const fonts = {
   regular: 'NotoSans-Regular',
   medium: 'NotoSans-Medium',
   bold: 'NotoSans-Bold',

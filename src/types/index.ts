@@ -1,10 +1,4 @@
-export type {
-  CalendarDate,
-  DocumentType,
-  Flag,
-  FlagCode,
-  Verdict,
-} from '../screening/types';
+export type { CalendarDate, DocumentType, Flag, Verdict } from '../screening';
 export type * from './date-time-picker';
 export type * from './navigation';
 export type * from './records';

@@ -1,4 +1,4 @@
-import type { Assessment } from '../screening/types';
+import type { Assessment } from '../screening';
 
 /** An instant in UTC, as `Date.prototype.toISOString` formats it. */
 export type IsoDateTime = string;

@@ -1,4 +1,4 @@
-import type { DocumentType, FlagCode, Verdict } from '../screening/types';
+import type { DocumentType, FlagCode, Verdict } from '../screening';
 import type { Decision, IsoDateTime } from './records';
 
 /** A null field, or an empty `lastNameQuery`, matches every scan. */

@@ -1,10 +1,8 @@
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/press-button';
+import { expectVerdict } from './support/result-assertions';
 
 const NOTES = 'The photo did not match the guest.';
-
-function pressButton(app, name) {
-  return app.getByRole('button', { name, exact: true }).click();
-}
 
 async function selectOption(app, label, optionLabel) {
   await app.getByLabel(new RegExp(`^${label}: `)).click();
@@ -15,9 +13,7 @@ async function scanLicense(phone, specimenName, expectedVerdict) {
   const { app } = phone;
   const { firstName, lastName } = await phone.showLicense(specimenName);
   await expect(app.getByText(`${firstName} ${lastName}`)).toBeVisible();
-  await expect(app.getByTestId('verdict-banner')).toContainText(
-    expectedVerdict,
-  );
+  await expectVerdict(app, expectedVerdict);
   await phone.removeDocument();
 }
 
@@ -101,4 +97,18 @@ test('10. Offline use', async ({ app, phone }) => {
   await pressButton(app, 'Back');
   await pressButton(app, 'Incidents');
   await expect(app.getByTestId('incident-row')).toContainText(NOTES);
+});
+
+test('a date range that starts tomorrow matches no scan', async ({
+  app,
+  phone,
+}) => {
+  await phone.showLicense('of-age');
+  await pressButton(app, 'Scan next');
+  await pressButton(app, 'History');
+  await pressButton(app, 'Filters');
+  await pressButton(app, 'From: Any date');
+  await phone.pickDateTime(await phone.getDate({ days: 1 }));
+  await pressButton(app, 'Show 0 scans');
+  await expect(app.getByText('No scans match.')).toBeVisible();
 });

@@ -1,18 +1,15 @@
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/press-button';
 
 const PIN = '048273';
 
-function clickButton(app, name) {
-  return app.getByRole('button', { name, exact: true }).click();
-}
-
 async function submitPin(app, fieldLabel, pin, buttonName) {
   await app.getByLabel(fieldLabel).pressSequentially(pin);
-  await clickButton(app, buttonName);
+  await pressButton(app, buttonName);
 }
 
 async function setPin(app) {
-  await clickButton(app, 'Set PIN');
+  await pressButton(app, 'Set PIN');
   await submitPin(app, 'New PIN', PIN, 'Next');
   await submitPin(app, 'Repeat the PIN', PIN, 'Save PIN');
   await expect(app.getByText('A PIN is set')).toBeVisible();
@@ -20,14 +17,14 @@ async function setPin(app) {
 
 test.beforeEach(async ({ app, phone }) => {
   await phone.completeFirstLaunch();
-  await clickButton(app, 'Settings');
+  await pressButton(app, 'Settings');
 });
 
 test('a lower minimum age passes a 20-year-old', async ({ app, phone }) => {
   await app.getByLabel('Minimum age').fill('18');
-  await clickButton(app, 'Save');
+  await pressButton(app, 'Save');
   await expect(app.getByRole('button', { name: 'Saved' })).toBeVisible();
-  await clickButton(app, 'Back');
+  await pressButton(app, 'Back');
   await phone.showLicense('underage');
 
   await expect(app.getByText('PASS', { exact: true })).toBeVisible();
@@ -39,7 +36,7 @@ test('the PIN is needed to open Settings after a relaunch', async ({
 }) => {
   await setPin(app);
   await phone.relaunchApp();
-  await clickButton(app, 'Settings');
+  await pressButton(app, 'Settings');
   await expect(app.getByText('Settings are locked')).toBeVisible();
 
   await submitPin(app, 'Manager PIN', PIN, 'Unlock');
@@ -62,7 +59,7 @@ test('a lockout survives a relaunch', async ({ app, phone }) => {
   }
 
   await phone.relaunchApp();
-  await clickButton(app, 'Settings');
+  await pressButton(app, 'Settings');
   await expect(app.getByText(/Try again in \d+ seconds/)).toBeVisible();
 });
 

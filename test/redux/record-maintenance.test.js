@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
-import { useRecordMaintenance } from '../../src/hooks/useRecordMaintenance';
+import { useRecordMaintenance } from '../../src/hooks/records/useRecordMaintenance';
 import { addScan } from '../../src/redux/reducers/scansReducer';
 import {
   createScan,

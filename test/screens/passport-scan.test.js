@@ -66,3 +66,20 @@ test('8 seconds without a reading offers a retry', async () => {
   await showPassport('genuine');
   expect(getVerdict()).toBe('PASS');
 });
+
+describe('when the trial ends during a capture', () => {
+  beforeEach(async () => {
+    devices.clock.advanceTime(8 * 24 * 3600000);
+    await advanceTimers(2000);
+    await showPassport('genuine');
+  });
+
+  test('that scan finishes', () => {
+    expect(getVerdict()).toBe('PASS');
+  });
+
+  test('no further scan starts', async () => {
+    await pressControl('Admit');
+    expect(devices.camera.viewfinder).toBeNull();
+  });
+});

@@ -8,7 +8,7 @@ import {
 // The local date of `START_TIME_MS`.
 const TODAY = '2027-01-07';
 
-export const licenses = createLicenseSpecimens(TODAY);
+const licenses = createLicenseSpecimens(TODAY);
 
 export function createPayload(specimenName, overrides = {}) {
   return encodeLicensePayload({ ...licenses[specimenName], ...overrides });

@@ -26,7 +26,6 @@ export function createFeedControls(
   getToday: () => CalendarDate,
 ) {
   let currentLicense = createLicenseSpecimens(getToday())['of-age'];
-  let lastPayload: string | null = null;
 
   function setFeed(feed: CameraFeed | null): void {
     const previousFeed = store.getState().feed;
@@ -45,8 +44,8 @@ export function createFeedControls(
     fields: Partial<License> = {},
   ): License {
     currentLicense = { ...createLicenseSpecimens(getToday())[name], ...fields };
-    lastPayload = encodeLicensePayload(currentLicense);
-    showStill(`license/${name}`, drawLicenseBack(lastPayload));
+    const payload = encodeLicensePayload(currentLicense);
+    showStill(`license/${name}`, drawLicenseBack(payload));
     return currentLicense;
   }
 
@@ -62,7 +61,6 @@ export function createFeedControls(
   ): Passport {
     const passport = { ...createPassportSpecimen(getToday()), ...fields };
     const mrzLines = encodeMrz(passport, variant);
-    lastPayload = mrzLines.join('\n');
     showStill(`passport/${variant}`, drawPassport(passport, mrzLines));
     return passport;
   }
@@ -90,6 +88,5 @@ export function createFeedControls(
     showWebcam,
     removeDocument: () => setFeed(null),
     /** The barcode payload or machine-readable zone of the last specimen. */
-    getLastPayload: () => lastPayload,
   };
 }

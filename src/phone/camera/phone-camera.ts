@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
-import type { Camera } from '../../services/camera/camera-port';
+import type { Camera } from '../../services';
 import PhoneViewfinder from './PhoneViewfinder';
 
 export function createPhoneCamera(): Camera {

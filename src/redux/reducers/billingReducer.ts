@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Product } from '../../services/billing/billing-port';
+import type { Product } from '../../services';
 import type { PurchaseKind } from '../../types';
 import { setEntitlement } from './entitlementReducer';
 

@@ -1,4 +1,4 @@
-import type { ScanDay } from '../../services/storage/scan-days';
+import type { ScanDay } from '../../services';
 import type { Incident, Scan } from '../../types';
 import type { IncidentsState } from './incidentsReducer';
 

@@ -1,9 +1,9 @@
 import { createAction, createNextState, type Action } from '@reduxjs/toolkit';
-import type { LoadedData } from '../../services/storage/database';
 import {
   flattenScanDays,
   groupScansByDay,
-} from '../../services/storage/scan-days';
+  type LoadedData,
+} from '../../services';
 import type { RootState } from './rootReducer';
 
 type LoadResult = LoadedData & { isPinSet: boolean };

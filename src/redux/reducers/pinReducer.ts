@@ -1,8 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import {
-  getLockoutEnd,
-  MAX_PIN_ATTEMPTS,
-} from '../../services/pin/pin-lockout';
+import { getLockoutEnd, MAX_PIN_ATTEMPTS } from '../../services';
 import type { IsoDateTime } from '../../types';
 
 export interface PinState {

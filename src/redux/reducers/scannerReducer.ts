@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { LicenseReading } from '../../screening/types';
+import type { LicenseReading } from '../../screening';
 import type { DocumentType, ScanMode } from '../../types';
 import { addScan } from './scansReducer';
 import { updateSettings } from './settingsReducer';

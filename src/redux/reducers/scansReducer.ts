@@ -1,5 +1,5 @@
 import { createAction, type Action } from '@reduxjs/toolkit';
-import { getUtcDay, type ScanDay } from '../../services/storage/scan-days';
+import { getUtcDay, type ScanDay } from '../../services';
 import type { Decision, IsoDateTime, Scan } from '../../types';
 import { deleteAllRecords, deleteRecordsBefore } from './purgeActions';
 

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { getUtcDay } from '../../services/storage/scan-days';
+import { getUtcDay } from '../../services';
 import type { CalendarDate } from '../../types';
 import { deleteAllRecords, deleteRecordsBefore } from './purgeActions';
 

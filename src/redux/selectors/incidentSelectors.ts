@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { compareNewestFirst } from '../../services/storage/scan-days';
+import { compareNewestFirst } from '../../services';
 import type { Incident } from '../../types';
 import type { RootState } from '../store/storeTypes';
 

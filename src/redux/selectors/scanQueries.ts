@@ -1,10 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { normalizeName } from '../../screening/normalize-name';
-import {
-  flattenScanDays,
-  getUtcDay,
-  type ScanDay,
-} from '../../services/storage/scan-days';
+import { normalizeName } from '../../screening';
+import { flattenScanDays, getUtcDay, type ScanDay } from '../../services';
 import type { Scan, ScanFilter } from '../../types';
 
 type TimeRange = Pick<ScanFilter, 'from' | 'to'>;

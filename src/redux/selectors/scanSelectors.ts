@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import moment from 'moment';
 import { REPEAT_WINDOW_HOURS } from '../../constants';
-import { getRetentionCutoff } from '../../services/storage/retention';
+import { getRetentionCutoff } from '../../services';
 import type { Incident, IsoDateTime, Scan, ScanFilter } from '../../types';
 import type { RootState } from '../store/storeTypes';
 import { selectIncidents, sortIncidents } from './incidentSelectors';

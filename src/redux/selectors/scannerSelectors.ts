@@ -3,8 +3,6 @@ import type { RootState } from '../store/storeTypes';
 import { selectScanById } from './scanSelectors';
 import { selectSettings } from './settingsSelectors';
 
-type ScannerStage = 'aiming' | 'card-front' | 'undecided' | 'decided';
-
 export const selectDocType = (state: RootState) => state.scanner.docType;
 
 export const selectIsTorchOn = (state: RootState) => state.scanner.isTorchOn;
@@ -24,18 +22,9 @@ export function selectResultScan(state: RootState): Scan | null {
     : (selectScanById(state, resultScanId) ?? null);
 }
 
-export function selectScannerStage(state: RootState): ScannerStage {
-  if (selectPendingLicense(state) !== null) {
-    return 'card-front';
-  }
-  const scan = selectResultScan(state);
-  if (scan === null) {
-    return 'aiming';
-  }
-  return scan.decision === null ? 'undecided' : 'decided';
-}
-
+/** False during a card-front capture and while a result is undecided. */
 export function selectIsAwaitingDocument(state: RootState): boolean {
-  const stage = selectScannerStage(state);
-  return stage === 'aiming' || stage === 'decided';
+  const scan = selectResultScan(state);
+  const hasUndecidedResult = scan !== null && scan.decision === null;
+  return selectPendingLicense(state) === null && !hasUndecidedResult;
 }

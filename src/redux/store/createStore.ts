@@ -1,7 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Persistor } from 'redux-persist';
-import type { Devices } from '../../services/devices';
-import { createDocumentHasher } from '../../services/secrets/document-hasher';
+import { createDocumentHasher, type Devices } from '../../services';
 import rootReducer from '../reducers/rootReducer';
 import { createStorageEngine } from './storageEngine';
 import type { RootStore, ThunkDependencies } from './storeTypes';

@@ -1,9 +1,12 @@
 import type { Storage as PersistStorage } from 'redux-persist';
-import type { Devices } from '../../services/devices';
-import type { DocumentHasher } from '../../services/secrets/document-hasher';
-import { openDatabase, type Database } from '../../services/storage/database';
-import { loadEncryptionKey } from '../../services/storage/encryption-key';
-import { hasMainStore } from '../../services/storage/main-store';
+import {
+  hasMainStore,
+  loadEncryptionKey,
+  openDatabase,
+  type Database,
+  type Devices,
+  type DocumentHasher,
+} from '../../services';
 import { completeLoad, failLoad } from '../reducers/loadReducer';
 import { setSaveFailed } from '../reducers/storageStatusReducer';
 import { purgeExpiredRecords } from '../thunks/purgeThunks';

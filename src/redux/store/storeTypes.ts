@@ -4,8 +4,7 @@ import type {
   ThunkAction,
   ThunkDispatch,
 } from '@reduxjs/toolkit';
-import type { Devices } from '../../services/devices';
-import type { DocumentHasher } from '../../services/secrets/document-hasher';
+import type { Devices, DocumentHasher } from '../../services';
 import type { RootState } from '../reducers/rootReducer';
 
 export type { RootState };

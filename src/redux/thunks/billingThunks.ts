@@ -1,13 +1,11 @@
 import {
   getPaidUntilMs,
   includesPurchase,
-} from '../../services/billing/access';
-import type {
-  Billing,
-  StoreEntitlement,
-} from '../../services/billing/billing-port';
-import { waitForStore } from '../../services/billing/store-timeout';
-import { toIsoDateTime } from '../../services/clock/local-time';
+  toIsoDateTime,
+  waitForStore,
+  type Billing,
+  type StoreEntitlement,
+} from '../../services';
 import {
   beginTransaction,
   endTransaction,

@@ -1,7 +1,10 @@
 // These are plain thunks because createAsyncThunk copies its argument, the PIN,
 // into `meta.arg` of every action that it dispatches.
-import { comparePinHash, storePinHash } from '../../services/pin/pin-hash';
-import { getLockoutSecondsLeft } from '../../services/pin/pin-lockout';
+import {
+  comparePinHash,
+  getLockoutSecondsLeft,
+  storePinHash,
+} from '../../services';
 import {
   disablePin,
   enablePin,

@@ -1,4 +1,4 @@
-import { getRetentionCutoff } from '../../services/storage/retention';
+import { getRetentionCutoff } from '../../services';
 import {
   deleteAllRecords,
   deleteRecordsBefore,

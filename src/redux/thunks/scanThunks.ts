@@ -1,13 +1,13 @@
 import uuid from 'react-native-uuid';
-import { hasComparableFields } from '../../screening/card-front/card-front-capture';
-import { readLicense } from '../../screening/license/read-license';
-import type {
-  DocumentReading,
-  LicenseReading,
-  ParsedDocument,
-} from '../../screening/types';
-import { assessDocument } from '../../screening/verdict/assess-document';
-import { toIsoDateTime, toLocalDate } from '../../services/clock/local-time';
+import {
+  assessDocument,
+  hasComparableFields,
+  readLicense,
+  type DocumentReading,
+  type LicenseReading,
+  type ParsedDocument,
+} from '../../screening';
+import { toIsoDateTime, toLocalDate } from '../../services';
 import type { ScanMode } from '../../types';
 import { requestCardFront } from '../reducers/scannerReducer';
 import { addScan } from '../reducers/scansReducer';

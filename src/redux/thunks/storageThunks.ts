@@ -1,5 +1,5 @@
 import { FLUSH } from 'redux-persist';
-import { toIsoDateTime } from '../../services/clock/local-time';
+import { toIsoDateTime } from '../../services';
 import { updateSettings } from '../reducers/settingsReducer';
 import { selectSettings } from '../selectors/settingsSelectors';
 import type { Thunk } from '../store/storeTypes';

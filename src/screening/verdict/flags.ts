@@ -1,6 +1,7 @@
 import type { Flag, FlagCode, Verdict } from '../types';
 
-const FLAG_ORDER: FlagCode[] = [
+/** In display order. */
+export const FLAG_CODES: FlagCode[] = [
   'UNDERAGE',
   'EXPIRED',
   'NAME_MISMATCH',
@@ -10,13 +11,13 @@ const FLAG_ORDER: FlagCode[] = [
 ];
 const FAILING_CODES: FlagCode[] = ['UNDERAGE', 'EXPIRED', 'CHECKSUM_FAIL'];
 
-/** Returns one flag per code, in `FLAG_ORDER`, with one line per distinct detail. */
+/** Returns one flag per code, in display order, with one line per distinct detail. */
 export function mergeFlags(flags: Flag[]): Flag[] {
   if (flags.length <= 1) {
     return flags;
   }
   const raisedCodes = flags.map(flag => flag.code);
-  return FLAG_ORDER.filter(code => raisedCodes.includes(code)).map(code => {
+  return FLAG_CODES.filter(code => raisedCodes.includes(code)).map(code => {
     const details = flags
       .filter(flag => flag.code === code)
       .map(flag => flag.detail);

@@ -1,5 +1,5 @@
 import { MessagePanel, ScrollBody } from '../../components';
-import { useCanScan } from '../../hooks/useAccess';
+import { useCanScan } from '../../hooks';
 import PurchaseControls from './PurchaseControls';
 import { useAccessSummary } from './useAccessSummary';
 

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PillButton, ThemedText } from '../../components';
-import { useAccessStatus } from '../../hooks/useAccess';
-import { usePurchases } from '../../hooks/usePurchases';
+import { useAccessStatus, usePurchases } from '../../hooks';
 import { spacing } from '../../themes';
 import type { PurchaseKind } from '../../types';
 import PurchaseNotice from './PurchaseNotice';

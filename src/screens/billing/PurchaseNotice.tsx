@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
-import type { PurchaseNoticeKind } from '../../hooks/usePurchases';
+import type { PurchaseNoticeKind } from '../../hooks';
 
 interface PurchaseNoticeProps {
   kind: PurchaseNoticeKind;

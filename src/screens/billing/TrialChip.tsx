@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ThemedText, Touchable } from '../../components';
-import { useAccessStatus, useTrialDaysLeft } from '../../hooks/useAccess';
+import { useAccessStatus, useTrialDaysLeft } from '../../hooks';
 import { createStyleHook, radii, spacing } from '../../themes';
 
 export default function TrialChip() {

@@ -3,9 +3,9 @@ import {
   useAccessStatus,
   useCanScan,
   useSubscriptionDates,
+  useTimeFormat,
   useTrialDaysLeft,
-} from '../../hooks/useAccess';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+} from '../../hooks';
 
 /** The access status as display text. */
 export function useAccessSummary(): { title: string; message: string } {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
-import { useFutureScanTime } from '../../hooks/useFutureScanTime';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useFutureScanTime, useTimeFormat } from '../../hooks';
 
 export default function ClockWarning() {
   const { t } = useTranslation();

@@ -6,8 +6,7 @@ import {
   ScreenFrame,
   ScrollBody,
 } from '../../components';
-import { useDevices } from '../../hooks/useDevices';
-import { useScannerControls } from '../../hooks/useScannerControls';
+import { useDevices, useScannerControls } from '../../hooks';
 
 interface CrashScreenProps {
   onRestart(): void;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Toast } from '../../components';
-import { useIsSaveFailureRecent } from '../../hooks/useStorageStatus';
+import { useIsSaveFailureRecent } from '../../hooks';
 
 export default function SaveFailureToast() {
   const { t } = useTranslation();

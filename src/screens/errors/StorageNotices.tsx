@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
-import { useStorageStatus } from '../../hooks/useStorageStatus';
+import { useStorageStatus } from '../../hooks';
 
 export default function StorageNotices() {
   const { t } = useTranslation();

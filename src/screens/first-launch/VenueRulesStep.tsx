@@ -6,8 +6,7 @@ import {
   PillButton,
   ScrollBody,
 } from '../../components';
-import { useFirstLaunch } from '../../hooks/useFirstLaunch';
-import { useSettings } from '../../hooks/useSettings';
+import { useFirstLaunch, useSettings } from '../../hooks';
 import VenueRulesFields from '../venue-rules/VenueRulesFields';
 import {
   toVenueRules,

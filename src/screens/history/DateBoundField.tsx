@@ -1,8 +1,7 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField, IconButton } from '../../components';
-import { useDevices } from '../../hooks/useDevices';
-import { useToday } from '../../hooks/useToday';
+import { useDevices, useToday } from '../../hooks';
 import { formatCalendarDate } from '../../i18n';
 import type { CalendarDate } from '../../types';
 

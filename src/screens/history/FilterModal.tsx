@@ -12,7 +12,7 @@ import {
   FLAG_CODES,
   VERDICTS,
 } from '../../constants';
-import type { HistoryFilters } from '../../hooks/useHistoryFilters';
+import type { HistoryFilters } from '../../hooks';
 import DateBoundField from './DateBoundField';
 
 interface FilterModalProps {

@@ -6,7 +6,7 @@ import {
   TextButton,
   ThemedText,
 } from '../../components';
-import type { HistoryFilters } from '../../hooks/useHistoryFilters';
+import type { HistoryFilters } from '../../hooks';
 import { spacing } from '../../themes';
 
 interface FilterToolbarProps {
@@ -59,7 +59,12 @@ export default function FilterToolbar({
           />
         )}
       </View>
-      <ThemedText aria-live="polite" variant="control" color="secondaryText">
+      <ThemedText
+        testID="scan-count"
+        aria-live="polite"
+        variant="control"
+        color="secondaryText"
+      >
         {isFiltered
           ? t('history.matchCount', { matchCount, count: totalCount })
           : t('history.totalCount', { count: totalCount })}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ThemedText } from '../../components';
-import { useLinkedIncidents } from '../../hooks/useIncidents';
+import { useLinkedIncidents } from '../../hooks';
 import IncidentRow from '../incidents/IncidentRow';
 
 interface LinkedIncidentsProps {

@@ -9,8 +9,7 @@ import {
   ScrollBody,
   TitleBar,
 } from '../../components';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useDeleteScan, useScanById } from '../../hooks/useScans';
+import { useCloseScreen, useDeleteScan, useScanById } from '../../hooks';
 import type { ScreenProps } from '../../types';
 import GuardedDeleteDialog from '../pin/GuardedDeleteDialog';
 import LinkedIncidents from './LinkedIncidents';

@@ -9,7 +9,7 @@ import {
   ListCard,
   ThemedText,
 } from '../../components';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../hooks';
 import { spacing, type ColorName } from '../../themes';
 import type { Scan, Verdict } from '../../types';
 

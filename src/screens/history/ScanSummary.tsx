@@ -7,7 +7,7 @@ import {
   formatDecision,
   VerdictBanner,
 } from '../../components';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../hooks';
 import type { Scan } from '../../types';
 
 interface ScanSummaryProps {

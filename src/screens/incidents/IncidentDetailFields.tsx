@@ -2,10 +2,12 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField, SelectField, TextField } from '../../components';
 import { INCIDENT_CATEGORIES, MAX_NOTES_LENGTH } from '../../constants';
-import { useDevices } from '../../hooks/useDevices';
-import type { IncidentFields } from '../../hooks/useIncidentFields';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { useToday } from '../../hooks/useToday';
+import {
+  useDevices,
+  useTimeFormat,
+  useToday,
+  type IncidentFields,
+} from '../../hooks';
 import type { IncidentCategory } from '../../types';
 
 interface IncidentDetailFieldsProps {

@@ -12,7 +12,7 @@ import {
   TitleBar,
   UnsavedChangesGuard,
 } from '../../components';
-import { useIncidentForm } from '../../hooks/useIncidentForm';
+import { useIncidentForm } from '../../hooks';
 import type { ScreenProps } from '../../types';
 import GuardedDeleteDialog from '../pin/GuardedDeleteDialog';
 import IncidentDetailFields from './IncidentDetailFields';

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatHolderName, ListCard, ThemedText } from '../../components';
-import { useScanById } from '../../hooks/useScans';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useScanById, useTimeFormat } from '../../hooks';
 import type { Incident } from '../../types';
 
 interface IncidentRowProps {

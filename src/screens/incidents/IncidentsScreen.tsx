@@ -11,7 +11,7 @@ import {
   TitleBar,
 } from '../../components';
 import { INCIDENT_CATEGORIES } from '../../constants';
-import { useFilteredIncidents } from '../../hooks/useIncidents';
+import { useFilteredIncidents } from '../../hooks';
 import { spacing } from '../../themes';
 import type { IncidentCategory, ScreenProps } from '../../types';
 import IncidentRow from './IncidentRow';

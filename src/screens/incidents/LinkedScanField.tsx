@@ -8,7 +8,7 @@ import {
   PillButton,
   TextButton,
 } from '../../components';
-import { useScanById } from '../../hooks/useScans';
+import { useScanById } from '../../hooks';
 import type { Scan } from '../../types';
 import FilterableScanList from '../history/FilterableScanList';
 import ScanRow from '../history/ScanRow';

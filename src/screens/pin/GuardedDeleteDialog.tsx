@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, PillButton, ThemedText } from '../../components';
-import { useIsPinSet, usePinActions } from '../../hooks/usePin';
+import { useIsPinSet, usePinActions } from '../../hooks';
 import PinPrompt from './PinPrompt';
 
 interface GuardedDeleteDialogProps {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThemedText } from '../../components';
-import { usePinActions } from '../../hooks/usePin';
+import { usePinActions } from '../../hooks';
 import PinForm from './PinForm';
 
 interface NewPinFormProps {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton, TextButton, ThemedText } from '../../components';
-import { useIsPinSet, usePinActions } from '../../hooks/usePin';
+import { useIsPinSet, usePinActions } from '../../hooks';
 import NewPinForm from './NewPinForm';
 import PinDialog from './PinDialog';
 import PinPrompt from './PinPrompt';

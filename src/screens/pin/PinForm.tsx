@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { OtpInputRef } from 'react-native-otp-entry';
 import { PillButton } from '../../components';
 import { PIN_LENGTH_RANGE } from '../../constants';
-import { useSingleFlight } from '../../hooks/useSingleFlight';
+import { useSingleFlight } from '../../hooks';
 import PinField from './PinField';
 
 export interface PinFormLabels {

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
-import { usePinLockout, type PinCheckResult } from '../../hooks/usePin';
+import { usePinLockout, type PinCheckResult } from '../../hooks';
 import PinForm, { type PinFormLabels } from './PinForm';
 
 interface PinPromptProps extends PinFormLabels {

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ActionFooter } from '../../components';
-import type { ReaderStatus } from '../../hooks/useDocumentReader';
-import type { ScanResult } from '../../hooks/useScanResult';
+import type { ReaderStatus, ScanResult } from '../../hooks';
 import type { Scan } from '../../types';
 import CameraOverlay from '../scan/CameraOverlay';
 import DecisionSummary from './DecisionSummary';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatDecision, Notice } from '../../components';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../hooks';
 import type { Incident, Scan } from '../../types';
 
 interface RepeatNoticesProps {

@@ -7,7 +7,7 @@ import {
   formatAge,
   TextButton,
 } from '../../components';
-import type { ScanResult } from '../../hooks/useScanResult';
+import type { ScanResult } from '../../hooks';
 import type { Scan } from '../../types';
 import ClockWarning from '../errors/ClockWarning';
 import RepeatNotices from './RepeatNotices';
@@ -38,8 +38,8 @@ export default function ResultDetails({
   return (
     <>
       <ClockWarning />
-      {repeatNotice && <RepeatNotices {...repeatNotice} />}
       <FlagList scan={scan} />
+      {repeatNotice && <RepeatNotices {...repeatNotice} />}
       <DocumentCard scan={scan} />
       {scan.flags.length > 0 && (
         <TextButton

@@ -1,6 +1,4 @@
-import type { ReaderStatus } from '../../hooks/useDocumentReader';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { useScanResult } from '../../hooks/useScanResult';
+import { useHardwareBack, useScanResult, type ReaderStatus } from '../../hooks';
 import type { Scan } from '../../types';
 import DecidedResult from './DecidedResult';
 import UndecidedResult from './UndecidedResult';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThemedText } from '../../components';
 import { AUTO_RETURN_SECONDS } from '../../constants';
-import { useCountdown } from '../../hooks/useCountdown';
+import { useCountdown } from '../../hooks';
 
 interface ReturnCountdownProps {
   onElapsed(): void;

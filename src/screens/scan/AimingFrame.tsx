@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { ReaderStatus } from '../../hooks/useDocumentReader';
+import type { ReaderStatus } from '../../hooks';
 import { createStyleHook, radii, spacing } from '../../themes';
 
 const ASPECT_RATIOS = { barcode: 3.5, passport: 1.42, 'card-front': 1.586 };

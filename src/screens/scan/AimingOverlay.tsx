@@ -1,4 +1,4 @@
-import type { ReaderStatus } from '../../hooks/useDocumentReader';
+import type { ReaderStatus } from '../../hooks';
 import CameraOverlay from './CameraOverlay';
 import NightStatus from './NightStatus';
 import ScanToggles from './ScanToggles';

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { ReaderStatus } from '../../hooks/useDocumentReader';
+import type { ReaderStatus } from '../../hooks';
 import { createStyleHook, spacing } from '../../themes';
 import AimingFrame from './AimingFrame';
 import ReaderPrompt from './ReaderPrompt';
@@ -21,6 +22,9 @@ export default function CameraOverlay({
 }: CameraOverlayProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  // A new key restarts the delay before the prompt turns into a hint.
+  const promptKey = `${readerStatus?.subject}-${isFocused}`;
   return (
     <View style={styles.overlay}>
       {readerStatus && <AimingFrame subject={readerStatus.subject} />}
@@ -35,7 +39,7 @@ export default function CameraOverlay({
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
         <ScrollView alwaysBounceVertical={false}>
           {readerStatus && (
-            <ReaderPrompt key={readerStatus.subject} status={readerStatus} />
+            <ReaderPrompt key={promptKey} status={readerStatus} />
           )}
         </ScrollView>
         {footer}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MessagePanel, PillButton, ScrollBody } from '../../components';
-import type { CameraProblem } from '../../hooks/useCameraAccess';
+import type { CameraProblem } from '../../hooks';
 
 interface CameraProblemPanelProps {
   problem: CameraProblem;

@@ -5,8 +5,7 @@ import {
   Notice,
   PillButton,
 } from '../../components';
-import type { ReaderStatus } from '../../hooks/useDocumentReader';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useHardwareBack, type ReaderStatus } from '../../hooks';
 import type { Scan } from '../../types';
 import CameraOverlay from './CameraOverlay';
 

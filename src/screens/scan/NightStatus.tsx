@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DetailRow, ThemedText } from '../../components';
-import { useNightStatus } from '../../hooks/useNightStatus';
+import { useNightStatus } from '../../hooks';
 import { formatCalendarDate } from '../../i18n';
 import { MIN_TOUCH_SIZE } from '../../themes';
 import TrialChip from '../billing/TrialChip';

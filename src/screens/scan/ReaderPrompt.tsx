@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PillButton, ThemedText } from '../../components';
-import { useCountdown } from '../../hooks/useCountdown';
-import type { ReaderStatus } from '../../hooks/useDocumentReader';
+import { useCountdown, type ReaderStatus } from '../../hooks';
 import { spacing } from '../../themes';
 import TorchButton from './TorchButton';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useScanner } from '../../hooks/useScanner';
+import { useScanner } from '../../hooks';
 import PaywallContent from '../billing/PaywallContent';
 import ResultScreen from '../result/ResultScreen';
 import AimingOverlay from './AimingOverlay';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl, ThemedText } from '../../components';
 import { DOCUMENT_TYPES, SCAN_MODES } from '../../constants';
-import { useScannerControls } from '../../hooks/useScannerControls';
+import { useScannerControls } from '../../hooks';
 import { spacing } from '../../themes';
 
 export default function ScanToggles() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Icon, Touchable } from '../../components';
-import { useScannerControls } from '../../hooks/useScannerControls';
+import { useScannerControls } from '../../hooks';
 import { createStyleHook, radii } from '../../themes';
 
 export default function TorchButton() {

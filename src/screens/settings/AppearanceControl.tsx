@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components';
-import { useSettings } from '../../hooks/useSettings';
-import { useSettingsActions } from '../../hooks/useSettingsActions';
+import { useSettings, useSettingsActions } from '../../hooks';
 import type { Appearance } from '../../types';
 
 const APPEARANCES: Appearance[] = ['dark', 'light'];

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollBody, ThemedText } from '../../components';
-import { usePinActions } from '../../hooks/usePin';
+import { usePinActions } from '../../hooks';
 import PinPrompt from '../pin/PinPrompt';
 
 interface LockedSettingsProps {

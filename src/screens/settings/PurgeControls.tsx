@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton, ThemedText } from '../../components';
-import { useRecordCounts } from '../../hooks/useRecordCounts';
-import { useSettingsActions } from '../../hooks/useSettingsActions';
+import { useRecordCounts, useSettingsActions } from '../../hooks';
 import GuardedDeleteDialog from '../pin/GuardedDeleteDialog';
 import { formatRecordCounts } from './format-record-counts';
 

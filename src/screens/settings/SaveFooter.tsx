@@ -5,9 +5,9 @@ import { Keyboard } from 'react-native';
 import { ActionFooter, PillButton } from '../../components';
 import {
   useSettingsActions,
+  useStorageStatus,
   type RecordCounts,
-} from '../../hooks/useSettingsActions';
-import { useStorageStatus } from '../../hooks/useStorageStatus';
+} from '../../hooks';
 import GuardedDeleteDialog from '../pin/GuardedDeleteDialog';
 import { formatRecordCounts } from './format-record-counts';
 import {

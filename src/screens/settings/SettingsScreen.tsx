@@ -1,8 +1,7 @@
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScreenFrame, TitleBar, UnsavedChangesGuard } from '../../components';
-import { useSettings } from '../../hooks/useSettings';
-import { useSettingsLock } from '../../hooks/useSettingsLock';
+import { useSettings, useSettingsLock } from '../../hooks';
 import type { ScreenProps } from '../../types';
 import LockedSettings from './LockedSettings';
 import { toSettingsFormValues } from './settings-form';

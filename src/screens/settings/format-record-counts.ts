@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { RecordCounts } from '../../hooks/useSettingsActions';
+import type { RecordCounts } from '../../hooks';
 
 /** For example "1,200 scans and 1 incident". */
 export function formatRecordCounts(

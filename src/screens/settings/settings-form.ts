@@ -1,4 +1,4 @@
-import type { VenueSettings } from '../../hooks/useSettingsActions';
+import type { VenueSettings } from '../../hooks';
 import type { ScanMode } from '../../types';
 import {
   toVenueRules,

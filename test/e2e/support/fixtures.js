@@ -31,7 +31,6 @@
  *                            { firstName, lastName, dob, expiry, documentNumber,
  *                            country }
  *   removeDocument()
- *   getLastPayload()         The last barcode payload or machine-readable zone
  *   viewfinder               A locator, with the attributes data-active,
  *                            data-torch and data-target
  *
@@ -50,7 +49,6 @@
  *   dumpStorage()            { localStorage, sessionStorage, indexedDB, caches, files }
  *   pickDateTime(value)      Fills and confirms the open picker, with
  *                            'YYYY-MM-DD' or 'YYYY-MM-DDTHH:mm'
- *   saveScreenshot(path)     The phone's screen, without the panel
  *
  * App
  *   completeFirstLaunch()    Accepts the notices and the default settings

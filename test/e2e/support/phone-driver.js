@@ -7,13 +7,11 @@ const LAUNCH_TIMEOUT_MS = 30000;
 /** The `phone` fixture. Its methods are documented in fixtures.js. */
 export class PhoneDriver {
   #page;
-  #iframe;
   #customLicenseCount = 0;
 
   constructor(page) {
     this.#page = page;
-    this.#iframe = page.getByTitle('Doorlight app');
-    this.app = this.#iframe.contentFrame();
+    this.app = page.getByTitle('Doorlight app').contentFrame();
     this.viewfinder = this.app.getByTestId('browser-viewfinder');
   }
 
@@ -95,10 +93,6 @@ export class PhoneDriver {
     return this.#callSimulator('removeDocument');
   }
 
-  getLastPayload() {
-    return this.#callSimulator('getLastPayload');
-  }
-
   async getDate(offset = {}) {
     return shiftDate(await this.#callSimulator('getToday'), offset);
   }
@@ -135,9 +129,5 @@ export class PhoneDriver {
     const input = this.app.getByTestId('date-time-input');
     await input.fill(value);
     await this.app.getByTestId('date-time-confirm').getByRole('button').click();
-  }
-
-  async saveScreenshot(path) {
-    await this.#iframe.screenshot({ path });
   }
 }

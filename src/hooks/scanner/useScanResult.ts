@@ -1,0 +1,39 @@
+import { useCallback } from 'react';
+import {
+  closeResult,
+  selectNightCounts,
+  selectRepeatNotice,
+  setScanDecision,
+} from '../../redux';
+import { getNightStart } from '../../services';
+import type { Decision, Scan } from '../../types';
+import { useStoreDispatch, useStoreSelector } from '../app/useStore';
+import { useTemporaryFlag } from '../time/useTemporaryFlag';
+
+const DOUBLE_TAP_MS = 500;
+
+export function useScanResult(scan: Scan) {
+  const dispatch = useStoreDispatch();
+  // The next guest's result can appear between the two taps of a double tap.
+  const [isInputLocked, lockInput] = useTemporaryFlag(DOUBLE_TAP_MS);
+  const nightStart = getNightStart(Date.parse(scan.scannedAt));
+
+  function setDecision(decision: Decision | null) {
+    lockInput();
+    dispatch(setScanDecision({ scan, decision }));
+  }
+
+  return {
+    scanNumber: useStoreSelector(
+      state => selectNightCounts(state, nightStart).scanCount,
+    ),
+    repeatNotice: useStoreSelector(state => selectRepeatNotice(state, scan)),
+    isInputLocked,
+    setDecision,
+    closeResult: useCallback(() => {
+      dispatch(closeResult(scan.id));
+    }, [dispatch, scan.id]),
+  };
+}
+
+export type ScanResult = ReturnType<typeof useScanResult>;

@@ -1,0 +1,24 @@
+import {
+  previewRetentionChange,
+  purgeAllRecords,
+  saveVenueSettings,
+  updateSettings,
+  type VenueSettings,
+} from '../../redux';
+import type { Appearance } from '../../types';
+import { useStoreDispatch } from '../app/useStore';
+
+export type { RecordCounts, VenueSettings } from '../../redux';
+
+export function useSettingsActions() {
+  const dispatch = useStoreDispatch();
+  return {
+    previewRetentionChange: (retentionDays: number | null) =>
+      dispatch(previewRetentionChange(retentionDays)),
+    saveVenueSettings: (settings: VenueSettings) =>
+      dispatch(saveVenueSettings(settings)),
+    setAppearance: (appearance: Appearance) =>
+      dispatch(updateSettings({ appearance })),
+    purgeAllRecords: () => dispatch(purgeAllRecords()),
+  };
+}

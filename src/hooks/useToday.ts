@@ -1,7 +1,0 @@
-import { toLocalDate } from '../services/clock/local-time';
-import type { CalendarDate } from '../types';
-import { useClockValue } from './useClockValue';
-
-export function useToday(): CalendarDate {
-  return useClockValue(toLocalDate);
-}

@@ -1,0 +1,10 @@
+export { default as PaywallScreen } from './billing/PaywallScreen';
+export { default as CrashScreen } from './errors/CrashScreen';
+export { default as SaveFailureToast } from './errors/SaveFailureToast';
+export { default as FirstLaunchScreen } from './first-launch/FirstLaunchScreen';
+export { default as HistoryScreen } from './history/HistoryScreen';
+export { default as ScanDetailScreen } from './history/ScanDetailScreen';
+export { default as IncidentFormScreen } from './incidents/IncidentFormScreen';
+export { default as IncidentsScreen } from './incidents/IncidentsScreen';
+export { default as ScanScreen } from './scan/ScanScreen';
+export { default as SettingsScreen } from './settings/SettingsScreen';

@@ -1,0 +1,3 @@
+export function pressButton(app, name) {
+  return app.getByRole('button', { name, exact: true }).click();
+}
