@@ -15,7 +15,7 @@ interface DecisionSummaryProps {
   onUndo(): void;
 }
 
-/** Has no verdict colour, so it cannot be mistaken for the next guest's result. */
+/** Has no verdict color, so it cannot be mistaken for the next guest's result. */
 export default function DecisionSummary({
   scan,
   isDisabled,

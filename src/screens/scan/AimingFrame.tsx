@@ -8,7 +8,7 @@ interface AimingFrameProps {
   subject: ReaderStatus['subject'];
 }
 
-/** Centred on the preview, where the camera focuses and meters by default. */
+/** Centered on the preview, where the camera focuses and meters by default. */
 export default function AimingFrame({ subject }: AimingFrameProps) {
   const styles = useStyles();
   return (
