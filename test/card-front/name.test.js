@@ -201,6 +201,7 @@ describe("the barcode's name elsewhere on the card", () => {
     'KESTREL WAY\nDONOR\nDAYTON, OH 45402',
     'KESTREL',
     'KESTREL\nDAYTON',
+    'KESTREL\nHgt 509 GRN',
   ])('the partly legible address %j is inconclusive', address => {
     expect(scanCard({ name: 'OSPREY\nMARTA', address })).toBeNull();
   });
@@ -248,6 +249,7 @@ describe('a partly legible name', () => {
     'MARTA\nMorla Kestrel',
     'KESTREL\nMarta Kestrel',
     'MARTA LOUISE',
+    'MARTA,JOY',
     'MARTA\nLOUISE',
     'MARTA JOY\nMarta Kestrel',
   ])('%j is no reading', name => {
@@ -261,8 +263,25 @@ describe('a partly legible name', () => {
     },
   );
 
-  test('a misread short surname passes', () => {
-    expect(scanCard({ name: 'Ll\nMARTA JOY' }, { lastName: 'LI' })).toEqual([]);
+  test('a three-word name without the short surname is flagged', () => {
+    expect(scanCard({ name: 'MARTA JOY OSPREY' }, { lastName: 'LI' })).toEqual(
+      MISMATCH,
+    );
+  });
+
+  test('a misread short surname outranks noise above the address', () => {
+    expect(
+      scanCard({ name: 'Ll\nMARTA JOY\nAVS' }, { lastName: 'LI' }),
+    ).toEqual([]);
+  });
+
+  test('an unrecognized street does not stand in for the last name', () => {
+    expect(
+      scanCard({
+        name: 'MARTA',
+        address: '1 BIRCH WAY\nDAYTON, OH 45402 191 BRO',
+      }),
+    ).toBeNull();
   });
 
   test('one line of a wrapped surname is no reading', () => {

@@ -55,9 +55,7 @@ export function findDateLabel(
     return inlineLabel;
   }
   const headerLabels = findHeaderLabels(lines[lineIndex - 1]);
-  // Below a stack of labels, the first value belongs to the top label.
-  const isLabelStack = findHeaderLabels(lines[lineIndex - 2]).length > 0;
-  return headerLabels.length === matches.length && !isLabelStack
+  return headerLabels.length === matches.length
     ? headerLabels[matchIndex]
     : null;
 }

@@ -19,38 +19,44 @@ const MAX_LINES_TO_CITY = 3;
 
 export interface AddressLines {
   firstIndex: number;
-  lastIndex: number;
-  isStreetLegible: boolean;
+  /** Includes the line where a misread street or city would be. */
+  indexes: number[];
+  /** True when both the street and the city are legible. */
+  isComplete: boolean;
   isTitleCase: boolean;
 }
 
+function isCityLine(line: string): boolean {
+  return CITY_PATTERN.test(line);
+}
+
 function isStreetLine(line: string): boolean {
-  // A ZIP code is not a house number.
-  const text = line.replace(CITY_PATTERN, '');
+  // Neither a ZIP code nor a number after it is a house number.
+  const [text] = line.split(CITY_PATTERN);
   return STREET_PATTERNS.some(pattern => pattern.test(text));
 }
 
-/**
- * Returns the range of `lines` from the street to the city. When only one of
- * the two is legible, the other is taken to be its adjacent line.
- */
+function findIndexes(lines: string[], predicate: (line: string) => boolean) {
+  return lines.flatMap((line, index) => (predicate(line) ? [index] : []));
+}
+
+/** Returns null when `lines` has neither a street nor a city. */
 export function findAddressLines(lines: string[]): AddressLines | null {
-  const cityIndex = lines.findIndex(line => CITY_PATTERN.test(line));
-  const isCityLegible = cityIndex >= 0;
-  const isNearCity = (index: number) =>
-    index <= cityIndex && cityIndex - index <= MAX_LINES_TO_CITY;
-  const streetIndex = lines.findIndex(
-    (line, index) =>
-      (!isCityLegible || isNearCity(index)) && isStreetLine(line),
-  );
-  const isStreetLegible = streetIndex >= 0;
-  if (!isStreetLegible && !isCityLegible) {
+  const streetIndexes = findIndexes(lines, isStreetLine);
+  const cityIndexes = findIndexes(lines, isCityLine);
+  if (streetIndexes.length === 0 && cityIndexes.length === 0) {
     return null;
   }
+  const cityIndex = cityIndexes[0] ?? streetIndexes[0] + 1;
+  const streetIndex = streetIndexes.find(
+    index => index <= cityIndex && cityIndex - index <= MAX_LINES_TO_CITY,
+  );
+  const firstIndex = streetIndex ?? cityIndex - 1;
+  const indexAboveCity = Math.max(firstIndex, cityIndex - 1);
   return {
-    firstIndex: isStreetLegible ? streetIndex : cityIndex - 1,
-    lastIndex: isCityLegible ? cityIndex : streetIndex + 1,
-    isStreetLegible,
-    isTitleCase: isStreetLegible && TITLE_CASE_STREET.test(lines[streetIndex]),
+    firstIndex,
+    indexes: [...streetIndexes, ...cityIndexes, indexAboveCity, cityIndex],
+    isComplete: streetIndex !== undefined && cityIndexes.length > 0,
+    isTitleCase: TITLE_CASE_STREET.test(lines[firstIndex] ?? ''),
   };
 }

@@ -33,17 +33,16 @@ function isIdentified(name: PrintedName, context: FrameContext): boolean {
   );
 }
 
-/** True when the matching words may be a middle name or a street. */
+/** True when the matching words may be a middle name or a misread address. */
 function isMatchUncertain(name: PrintedName, address: AddressLines | null) {
   const { firstMatch, lastMatch, layout } = name;
   const isLastNameDelimited = layout !== 'spaces' && isInNamePosition(name);
-  const canLastNameBeStreet =
-    layout === 'lastBelow' && !address?.isStreetLegible;
+  const canLastNameBeAddress = layout === 'lastBelow' && !address?.isComplete;
   return (
     layout === 'scattered' ||
     firstMatch === 'partial' ||
     (lastMatch === 'partial' && !isLastNameDelimited) ||
-    canLastNameBeStreet
+    canLastNameBeAddress
   );
 }
 

@@ -33,19 +33,21 @@ export function isLastNameMissing(
   if (name.lastMatch !== 'none') {
     return false;
   }
-  const { last } = encoded;
+  const { first, last } = encoded;
   const printedLetters = joinLetters(name.lastWords);
   const isFragment = name.lastWords.every(word =>
     last.words.includes(word.letters),
   );
+  // Some cards print the given names as "FIRST,MIDDLE".
+  const isFirstName =
+    name.layout === 'comma' && printedLetters === first.letters;
   // The recognizer often drops a line that holds only a short word.
   const isShortNameDropped =
-    name.layout === 'spaces' &&
-    isShortWord(last) &&
-    !printedLetters.startsWith(last.letters);
+    isShortWord(last) && !printedLetters.startsWith(last.letters);
   const isMiddleName =
     canBeGivenNames(name) &&
-    (COMMON_MIDDLE_NAMES.has(printedLetters) ||
+    (isShortNameDropped ||
+      COMMON_MIDDLE_NAMES.has(printedLetters) ||
       hasMatchingSignature(runs, encoded));
-  return isFragment || isShortNameDropped || isMiddleName;
+  return isFragment || isFirstName || isMiddleName;
 }

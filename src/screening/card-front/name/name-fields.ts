@@ -25,15 +25,6 @@ function hasEncodedWord({ words }: WordRun, encoded: EncodedName): boolean {
   return words.some(word => encoded.words.has(word.letters));
 }
 
-function removeAddress(runs: WordRun[], address: AddressLines | null) {
-  return runs.filter(
-    ({ lineIndex }) =>
-      !address ||
-      lineIndex < address.firstIndex ||
-      lineIndex > address.lastIndex,
-  );
-}
-
 /** Removes the issuer's name, and the rest of each title or notice. */
 function removeHeadings(runs: WordRun[], encoded: EncodedName): WordRun[] {
   const issuerRun = runs.find(
@@ -127,7 +118,7 @@ export function selectNameFields(
     .filter(({ words }) => canBeName(words, encoded));
   fields = removeHeadings(fields, encoded);
   fields = removeMixedCase(fields, address, encoded);
-  fields = removeAddress(fields, address);
+  fields = fields.filter(run => !address?.indexes.includes(run.lineIndex));
   fields = joinWrappedRuns(fields.slice(0, MAX_FIELD_COUNT), encoded);
   return locateFields(fields, address);
 }

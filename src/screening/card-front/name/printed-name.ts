@@ -57,6 +57,7 @@ function isDelimited(name: PrintedName): boolean {
   );
 }
 
+/** True for the lower two lines of a name printed as LAST, FIRST and MIDDLE. */
 function hasMiddleNameAsLast({ layout, lastWords }: PrintedName): boolean {
   return (
     layout === 'lastBelow' && COMMON_MIDDLE_NAMES.has(joinLetters(lastWords))
@@ -73,7 +74,6 @@ const CRITERIA: ((name: PrintedName) => number)[] = [
   name => Number(isDelimited(name)),
   name => -name.lineDistance,
   name => countMatches(name, ['weak']),
-  name => Number(name.hasLabel),
 ];
 
 /** Returns the candidate most likely to be the holder's printed name. */

@@ -23,11 +23,12 @@ const TOKEN_PATTERN = /[^\s,.:;/-]+\.?(?: ?[,-])?/g;
 // II and III are often recognized with l, 1 or H.
 const SUFFIX_PATTERN =
   /(?:^| )(?:JR|SR|IV|I[IL1]|[HIL1]{3}|2ND|3RD)\.?(?=[ ,]|$)/gi;
-const DIGIT_LOOKALIKES: Record<string, string> = {
+const LOOKALIKE_LETTERS: Record<string, string> = {
   0: 'O',
   1: 'I',
   5: 'S',
   8: 'B',
+  l: 'I',
 };
 
 /** Makes each label one token: splits "2JOSE", and joins "Last name". */
@@ -43,10 +44,10 @@ function removeSuffixes(line: string, encodedWords: Set<string>): string {
   );
 }
 
-/** Repairs a single look-alike digit in a word, as in "J0SE". */
+/** Repairs a single look-alike character in capitals, as in "J0SE" or "Ll". */
 function repairLetters(text: string): string {
-  return /^[A-Z]+[0158][A-Z]*[,-]?$/.test(text)
-    ? text.replace(/\d/, digit => DIGIT_LOOKALIKES[digit])
+  return /^[A-Z]+[0158l][A-Z]*[,-]?$/.test(text)
+    ? text.replace(/[\dl]/, character => LOOKALIKE_LETTERS[character])
     : text;
 }
 

@@ -11,8 +11,8 @@ export interface WordRun {
 
 /** The recognizer often gets the case of a shorter word wrong. */
 const MIN_LENGTH_FOR_CASE = 3;
-/** Letters with a similar outline in both cases, so that JOY is read as "Joy". */
-const CASELESS_WORD = /^[A-Z][CIJKMOPSUVWXYZ]+$/;
+/** These letters look alike in both cases, so JOY is often read as "Joy". */
+const CASELESS_WORD = /^[A-Z][CIJKMOPSUVWXYZ]{2}$/;
 
 function isMixedCaseWord({ text }: Token): boolean {
   return text.replace(/[a-z]/g, '').length <= text.length / 2;
