@@ -27,6 +27,7 @@ describe.each([
   'A1234567 <last>\n08/19/2024 <first>',
   '<last>\n<first> JOY\nMarta Kestrel',
   'Marta Kestrel <last>\n<first> JOY',
+  '<last>\nMarta Kestrel , <first> JOY',
   'Marta Kestrel\n<first> JOY <last>',
 ])('the layout %j', layout => {
   function scanName(first, last) {

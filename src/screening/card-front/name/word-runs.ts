@@ -25,7 +25,7 @@ function hasReliableCase(word: Token): boolean {
   );
 }
 
-/** A change of case ends a run, except after a comma, as in "DOE, Jane". */
+/** A change of case ends a run, except in the form "DOE, Jane". */
 function continuesRun(words: Token[], token: Token | undefined): boolean {
   if (token?.kind !== 'word') {
     return false;
@@ -34,7 +34,7 @@ function continuesRun(words: Token[], token: Token | undefined): boolean {
   return (
     !previous ||
     !hasReliableCase(token) ||
-    previous.text.endsWith(',') ||
+    (previous.text.endsWith(',') && isMixedCaseWord(token)) ||
     isMixedCaseWord(previous) === isMixedCaseWord(token)
   );
 }
