@@ -43,6 +43,8 @@ export interface DocumentReading extends DocumentFields {
 }
 
 export interface LicenseReading extends DocumentReading {
+  /** Only for the Deep Scan comparison; never stored. */
+  middleName?: string;
   isFirstNameTruncated: boolean;
   isLastNameTruncated: boolean;
 }

@@ -336,3 +336,20 @@ describe('text blocks in any order', () => {
     );
   });
 });
+
+describe("with the barcode's middle name", () => {
+  const license = { middleName: 'ODALYS' };
+
+  test.each([
+    ['first', '1 KESTREL\n2 ODALYS'],
+    ['last', 'MARTA ODALYS'],
+  ])('a hidden %s name is no reading', (_part, name) => {
+    expect(scanCard({ name }, license)).toBeNull();
+  });
+
+  test('another first name before the middle name is flagged', () => {
+    expect(scanCard({ name: '1 KESTREL\n2 SIOBHAN ODALYS' }, license)).toEqual([
+      'NAME_MISMATCH',
+    ]);
+  });
+});

@@ -66,3 +66,12 @@ test.each([
     });
   },
 );
+
+test.each([
+  ['ROWE', 'ROWE'],
+  ['NONE', undefined],
+])('reads DAD %j as the middle name %j', (value, expectedName) => {
+  expect(readFields(buildPayload({ DAD: value })).middleName).toBe(
+    expectedName,
+  );
+});

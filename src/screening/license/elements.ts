@@ -15,6 +15,7 @@ const USED_ELEMENT_IDS = [
   'DAA', // full name, version 1
   'DAB', // last name, version 1
   'DAC', // first name
+  'DAD', // middle names
   'DAJ', // state of the mailing address
   'DAO', // state of residence, version 1
   'DAQ', // document number

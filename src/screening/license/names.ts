@@ -80,6 +80,10 @@ export function readFirstName(elements: Elements): string | null {
   return readFullName(elements)?.firstName ?? firstName ?? givenNames;
 }
 
+export function readMiddleName(elements: Elements): string | undefined {
+  return getName(elements, 'DAD') || undefined;
+}
+
 export function readLastName(elements: Elements): string | null {
   const lastName = getName(elements, 'DCS') || getName(elements, 'DAB');
   return lastName

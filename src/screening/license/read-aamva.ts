@@ -7,7 +7,7 @@ import {
   type Elements,
 } from './elements';
 import { findIssuer } from './issuers';
-import { readFirstName, readLastName } from './names';
+import { readFirstName, readLastName, readMiddleName } from './names';
 
 // The IIN follows the file type, or a bare `@` preamble. Scanners alter the
 // preamble, so any short text may precede the file type. The version number is
@@ -55,6 +55,7 @@ export function readAamva(
         readState(elements, 'DAJ') ??
         readState(elements, 'DAO'),
       firstName: readFirstName(elements),
+      middleName: readMiddleName(elements),
       lastName: readLastName(elements),
       isFirstNameTruncated: elements.includes(FIRST_NAME_TRUNCATED),
       isLastNameTruncated: elements.includes(LAST_NAME_TRUNCATED),

@@ -46,6 +46,18 @@ function isMatchUncertain(name: PrintedName, address: AddressLines | null) {
   );
 }
 
+/** True when glare hid a part of the name and left the middle name in its position. */
+function isMiddleNameSubstituted(
+  name: PrintedName,
+  { middleLetters }: EncodedName,
+): boolean {
+  const mismatchingWords =
+    name.firstMatch === 'none' ? name.firstWords : name.lastWords;
+  return (
+    middleLetters !== '' && joinLetters(mismatchingWords) === middleLetters
+  );
+}
+
 function describeMismatch(
   name: PrintedName,
   encoded: EncodedName,
@@ -94,7 +106,9 @@ export function compareName(
   if (countMatches(name, ['none']) === 0) {
     return { status: isMatchUncertain(name, address) ? 'unread' : 'match' };
   }
-  return isDisjoint(name) || isLastNameMissing(name, runs, encoded)
+  return isDisjoint(name) ||
+    isMiddleNameSubstituted(name, encoded) ||
+    isLastNameMissing(name, runs, encoded)
     ? { status: 'unread' }
     : describeMismatch(name, encoded);
 }

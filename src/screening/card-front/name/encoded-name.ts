@@ -12,7 +12,9 @@ export interface EncodedNamePart {
 export interface EncodedName {
   first: EncodedNamePart;
   last: EncodedNamePart;
-  /** The normalized words of both parts. */
+  /** Normalized. Empty when the barcode has no middle name. */
+  middleLetters: string;
+  /** The normalized words of `first` and `last`. */
   words: Set<string>;
   displayText: string;
 }
@@ -34,6 +36,7 @@ export function getEncodedName(license: LicenseReading): EncodedName | null {
   return {
     first,
     last,
+    middleLetters: normalizeName(license.middleName ?? ''),
     words: new Set([...first.words, ...last.words]),
     displayText: `${firstName} ${lastName}`.trim(),
   };
