@@ -1,6 +1,7 @@
 export { useCloseScreen } from './app/useCloseScreen';
 export { DevicesContext, useDevices } from './app/useDevices';
 export { useHardwareBack } from './app/useHardwareBack';
+export { useIsAfterFirstFrame } from './app/useIsAfterFirstFrame';
 export { useSingleFlight } from './app/useSingleFlight';
 export {
   useAccessStatus,
@@ -34,7 +35,11 @@ export {
 export type { CameraProblem } from './scanner/useCameraAccess';
 export type { ReaderStatus } from './scanner/useDocumentReader';
 export { useNightStatus } from './scanner/useNightStatus';
-export { useScanResult, type ScanResult } from './scanner/useScanResult';
+export {
+  useRepeatNotice,
+  useScanResult,
+  type ScanResult,
+} from './scanner/useScanResult';
 export { useScanner } from './scanner/useScanner';
 export { useScannerControls } from './scanner/useScannerControls';
 export { useFirstLaunch } from './settings/useFirstLaunch';

@@ -103,6 +103,7 @@ test('a date range that starts tomorrow matches no scan', async ({
   app,
   phone,
 }) => {
+  await phone.completeFirstLaunch();
   await phone.showLicense('of-age');
   await pressButton(app, 'Scan next');
   await pressButton(app, 'History');

@@ -17,6 +17,7 @@ jest.mock(
 /** 7 January 2027, 22:00 local time. */
 export const START_TIME_MS = new Date(2027, 0, 7, 22).getTime();
 
+const FRAME_MS = 17;
 // Longer than a press's animation frame and a throttled save.
 const SETTLE_MS = 600;
 
@@ -113,6 +114,7 @@ export async function showBarcode({ camera }, payload) {
   const { viewfinder } = camera;
   if (viewfinder?.isActive && viewfinder.target.kind === 'barcode') {
     await act(async () => viewfinder.onBarcode(payload));
+    await advanceTimers(FRAME_MS);
   }
 }
 
@@ -123,5 +125,6 @@ export async function showText({ camera }, frameText) {
     await act(async () =>
       viewfinder.onText(frameText, viewfinder.target.captureId),
     );
+    await advanceTimers(FRAME_MS);
   }
 }

@@ -27,7 +27,6 @@ export function useScanResult(scan: Scan) {
     scanNumber: useStoreSelector(
       state => selectNightCounts(state, nightStart).scanCount,
     ),
-    repeatNotice: useStoreSelector(state => selectRepeatNotice(state, scan)),
     isInputLocked,
     setDecision,
     closeResult: useCallback(() => {
@@ -37,3 +36,7 @@ export function useScanResult(scan: Scan) {
 }
 
 export type ScanResult = ReturnType<typeof useScanResult>;
+
+export function useRepeatNotice(scan: Scan) {
+  return useStoreSelector(state => selectRepeatNotice(state, scan));
+}

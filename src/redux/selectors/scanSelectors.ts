@@ -39,7 +39,7 @@ export const selectNightCounts = createSelector(
   (scanDays, nightStart) => {
     const scans = getScansInRange(scanDays, {
       from: nightStart,
-      to: moment(nightStart).add(1, 'day').toISOString(),
+      to: moment(Date.parse(nightStart)).add(1, 'day').toISOString(),
     });
     return {
       scanCount: scans.length,

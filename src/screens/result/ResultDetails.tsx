@@ -7,23 +7,19 @@ import {
   formatAge,
   TextButton,
 } from '../../components';
-import type { ScanResult } from '../../hooks';
+import { useRepeatNotice } from '../../hooks';
 import type { Scan } from '../../types';
 import ClockWarning from '../errors/ClockWarning';
 import RepeatNotices from './RepeatNotices';
 
 interface ResultDetailsProps {
   scan: Scan;
-  repeatNotice: ScanResult['repeatNotice'];
   onRescan(): void;
 }
 
-export default function ResultDetails({
-  scan,
-  repeatNotice,
-  onRescan,
-}: ResultDetailsProps) {
+export default function ResultDetails({ scan, onRescan }: ResultDetailsProps) {
   const { t } = useTranslation();
+  const repeatNotice = useRepeatNotice(scan);
 
   const announcement = [
     t(`common.verdict.${scan.verdict}`),

@@ -1,8 +1,11 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ActionFooter, ScreenFrame, VerdictBanner } from '../../components';
-import { useTimeFormat, type ScanResult } from '../../hooks';
+import {
+  useIsAfterFirstFrame,
+  useTimeFormat,
+  type ScanResult,
+} from '../../hooks';
 import { spacing } from '../../themes';
 import type { Scan } from '../../types';
 import DecisionButtons from './DecisionButtons';
@@ -22,8 +25,8 @@ export default function UndecidedResult({
 }: UndecidedResultProps) {
   const { t } = useTranslation();
   const { formatTime } = useTimeFormat();
-  // False in the first render, so the banner is painted without waiting for the rest.
-  const isBannerMounted = useDeferredValue(true, false);
+  // The banner is painted first, without waiting for the rest to render.
+  const isBannerPainted = useIsAfterFirstFrame();
 
   return (
     <ScreenFrame>
@@ -35,15 +38,9 @@ export default function UndecidedResult({
             time: formatTime(scan.scannedAt),
           })}
         />
-        {isBannerMounted && (
-          <ResultDetails
-            scan={scan}
-            repeatNotice={result.repeatNotice}
-            onRescan={onRescan}
-          />
-        )}
+        {isBannerPainted && <ResultDetails scan={scan} onRescan={onRescan} />}
       </ScrollView>
-      {isBannerMounted && (
+      {isBannerPainted && (
         <ActionFooter>
           <ResultLinks
             scanId={scan.id}
