@@ -37,6 +37,7 @@ export type { ReaderStatus } from './scanner/useDocumentReader';
 export { useNightStatus } from './scanner/useNightStatus';
 export {
   useRepeatNotice,
+  useScanNumber,
   useScanResult,
   type ScanResult,
 } from './scanner/useScanResult';

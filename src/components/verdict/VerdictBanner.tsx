@@ -1,27 +1,25 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, textVariants, usePalette } from '../../themes';
 import type { Scan } from '../../types';
 import Icon from '../icons/Icon';
 import ThemedText from '../texts/ThemedText';
-import { formatAge } from './scan-labels';
 
 interface VerdictBannerProps {
   scan: Scan;
   /** Identifies the scan, for example by its time. */
-  caption: string;
+  caption: ReactNode;
 }
 
 export default function VerdictBanner({ scan, caption }: VerdictBannerProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const verdictLabel = t(`common.verdict.${scan.verdict}`);
   const hasAge = scan.ageAtScan !== null;
   return (
     <View
       accessible
       role="heading"
-      aria-label={`${verdictLabel}. ${formatAge(scan, t)}. ${caption}`}
       testID="verdict-banner"
       style={[styles.banner, { backgroundColor: palette[scan.verdict] }]}
     >
@@ -35,7 +33,7 @@ export default function VerdictBanner({ scan, caption }: VerdictBannerProps) {
           color="onFill"
         />
         <ThemedText variant="verdict" color="onFill">
-          {verdictLabel}
+          {t(`common.verdict.${scan.verdict}`)}
         </ThemedText>
       </View>
       <View style={styles.ageRow}>

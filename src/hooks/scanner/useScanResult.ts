@@ -16,7 +16,6 @@ export function useScanResult(scan: Scan) {
   const dispatch = useStoreDispatch();
   // The next guest's result can appear between the two taps of a double tap.
   const [isInputLocked, lockInput] = useTemporaryFlag(DOUBLE_TAP_MS);
-  const nightStart = getNightStart(Date.parse(scan.scannedAt));
 
   function setDecision(decision: Decision | null) {
     lockInput();
@@ -24,9 +23,6 @@ export function useScanResult(scan: Scan) {
   }
 
   return {
-    scanNumber: useStoreSelector(
-      state => selectNightCounts(state, nightStart).scanCount,
-    ),
     isInputLocked,
     setDecision,
     closeResult: useCallback(() => {
@@ -39,4 +35,12 @@ export type ScanResult = ReturnType<typeof useScanResult>;
 
 export function useRepeatNotice(scan: Scan) {
   return useStoreSelector(state => selectRepeatNotice(state, scan));
+}
+
+/** The ordinal of `newestScan` within its night. */
+export function useScanNumber(newestScan: Scan): number {
+  const nightStart = getNightStart(Date.parse(newestScan.scannedAt));
+  return useStoreSelector(
+    state => selectNightCounts(state, nightStart).scanCount,
+  );
 }

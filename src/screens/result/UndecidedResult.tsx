@@ -1,16 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ActionFooter, ScreenFrame, VerdictBanner } from '../../components';
-import {
-  useIsAfterFirstFrame,
-  useTimeFormat,
-  type ScanResult,
-} from '../../hooks';
+import { useIsAfterFirstFrame, type ScanResult } from '../../hooks';
 import { spacing } from '../../themes';
 import type { Scan } from '../../types';
 import DecisionButtons from './DecisionButtons';
 import ResultDetails from './ResultDetails';
 import ResultLinks from './ResultLinks';
+import ScanCaption from './ScanCaption';
+
+const BLANK_LINE = '\u00a0';
 
 interface UndecidedResultProps {
   scan: Scan;
@@ -23,8 +21,6 @@ export default function UndecidedResult({
   result,
   onRescan,
 }: UndecidedResultProps) {
-  const { t } = useTranslation();
-  const { formatTime } = useTimeFormat();
   // The banner is painted first, without waiting for the rest to render.
   const isBannerPainted = useIsAfterFirstFrame();
 
@@ -33,10 +29,7 @@ export default function UndecidedResult({
       <ScrollView contentContainerStyle={styles.content}>
         <VerdictBanner
           scan={scan}
-          caption={t('result.scanLabel', {
-            number: result.scanNumber,
-            time: formatTime(scan.scannedAt),
-          })}
+          caption={isBannerPainted ? <ScanCaption scan={scan} /> : BLANK_LINE}
         />
         {isBannerPainted && <ResultDetails scan={scan} onRescan={onRescan} />}
       </ScrollView>
