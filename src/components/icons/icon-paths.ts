@@ -2,14 +2,12 @@ const CIRCLE = 'M12 2.5a9.5 9.5 0 1 0 0 19 9.5 9.5 0 0 0 0-19z';
 
 /** Stroked outlines on a 24 by 24 grid. */
 export const iconPaths = {
-  add: 'M12 5v14M5 12h14',
   back: 'M20 12H4m7-7-7 7 7 7',
   calendar: 'M4 5.5h16V20H4zM4 10h16M8 3v4m8-4v4',
   camera:
     'M3 7.5h4L9 5h6l2 2.5h4V19H3zM12 9.5a3.5 3.5 0 1 0 0 7 3.5 3.5 0 0 0 0-7z',
   check: 'm4.5 12.5 5 5 10-11',
   chevronDown: 'm6 9 6 6 6-6',
-  chevronRight: 'm9 6 6 6-6 6',
   clock: `${CIRCLE}M12 7v5.5l3.5 2`,
   close: 'm6 6 12 12M18 6 6 18',
   door: 'M3 21h18M6 21V3h12v18M6 3l7 2.5v13L6 21m4.5-9.5v1',

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing, usePalette } from '../../themes';
+import { MIN_TOUCH_SIZE, spacing } from '../../themes';
 import Icon from '../icons/Icon';
 import { useInputBoxStyles } from './input-box-styles';
+import { useThemedInput } from './useThemedInput';
 
 interface SearchFieldProps {
   /** Displayed as the placeholder, which leaves more height for the results. */
@@ -17,8 +17,7 @@ export default function SearchField({
   onChange,
 }: SearchFieldProps) {
   const boxStyles = useInputBoxStyles();
-  const palette = usePalette();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, themedProps } = useThemedInput();
   return (
     <View style={styles.field}>
       <TextInput
@@ -30,11 +29,7 @@ export default function SearchField({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
-        placeholderTextColor={palette.secondaryText}
-        selectionColor={palette.accent}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        {...themedProps}
         style={[
           boxStyles.box,
           boxStyles.text,

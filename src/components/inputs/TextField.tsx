@@ -1,10 +1,11 @@
-import { useState, type Ref } from 'react';
+import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { spacing, usePalette } from '../../themes';
+import { spacing } from '../../themes';
 import Icon from '../icons/Icon';
 import type { IconName } from '../icons/icon-paths';
 import FieldFrame, { type FieldTexts } from './FieldFrame';
 import { useInputBoxStyles } from './input-box-styles';
+import { useThemedInput } from './useThemedInput';
 
 interface TextFieldProps
   extends FieldTexts, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -20,8 +21,7 @@ export default function TextField({
   ...inputProps
 }: TextFieldProps) {
   const boxStyles = useInputBoxStyles();
-  const palette = usePalette();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, themedProps } = useThemedInput();
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <View
@@ -35,11 +35,7 @@ export default function TextField({
         {icon && <Icon name={icon} color="secondaryText" />}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={palette.secondaryText}
-          selectionColor={palette.accent}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          {...themedProps}
           style={[
             boxStyles.text,
             styles.input,
