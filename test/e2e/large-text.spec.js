@@ -5,35 +5,39 @@ import { expectVerdict } from './support/result-assertions';
  * Runs in the page. Browsers have no system text size, so this doubles every
  * text except the verdict word and the age, which do not scale on a phone.
  */
-function doubleTextSize(body) {
+function doubleTextSize(elements) {
   const maxScalableFontSize = 30;
-  for (const { style } of body.querySelectorAll('[style*="font-size"]')) {
-    const fontSize = parseFloat(style.fontSize);
-    if (fontSize <= maxScalableFontSize) {
-      style.fontSize = `${2 * fontSize}px`;
-      style.lineHeight = `${2 * parseFloat(style.lineHeight)}px`;
+  for (const element of elements) {
+    const { fontSize, lineHeight } =
+      element.ownerDocument.defaultView.getComputedStyle(element);
+    if (parseFloat(fontSize) <= maxScalableFontSize) {
+      element.style.fontSize = `${2 * parseFloat(fontSize)}px`;
+      element.style.lineHeight = `${2 * parseFloat(lineHeight)}px`;
     }
   }
 }
 
 /** Runs in the page. Returns the texts that are wider than their parent or the screen. */
-function findClippedTexts(body) {
-  return [...body.querySelectorAll('[style*="font-size"]')]
+function findClippedTexts(elements) {
+  return elements
     .filter(element => {
       const box = element.getBoundingClientRect();
       const parentBox = element.parentElement.getBoundingClientRect();
+      const screenWidth = element.ownerDocument.body.clientWidth;
       return (
         box.left < Math.max(parentBox.left, 0) - 1 ||
-        box.right > Math.min(parentBox.right, body.clientWidth) + 1
+        box.right > Math.min(parentBox.right, screenWidth) + 1
       );
     })
     .map(element => element.textContent);
 }
 
 async function expectToFitAtDoubleSize(app) {
-  const body = app.locator('body');
-  await body.evaluate(doubleTextSize);
-  expect(await body.evaluate(findClippedTexts)).toEqual([]);
+  // react-native-web sets `dir` on every outermost Text.
+  const texts = app.locator('[dir="auto"]').filter({ visible: true });
+  await expect(texts).not.toHaveCount(0);
+  await texts.evaluateAll(doubleTextSize);
+  expect(await texts.evaluateAll(findClippedTexts)).toEqual([]);
 }
 
 test.describe('at 320x568 with 200% text', () => {

@@ -1,7 +1,7 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
+  createStyleHook,
   textVariants,
-  usePalette,
   type ColorName,
   type TextVariant,
 } from '../../themes';
@@ -19,20 +19,31 @@ export default function ThemedText({
   style,
   ...textProps
 }: ThemedTextProps) {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   // These two already span the screen, so the system text size must not enlarge them.
   const isDisplaySize = variant === 'age' || variant === 'verdict';
-  const textAlign = isCentered ? 'center' : undefined;
   return (
     <Text
       allowFontScaling={!isDisplaySize}
       maxFontSizeMultiplier={2}
       style={[
-        textVariants[variant],
-        { color: palette[color], textAlign },
+        styles[variant],
+        colorStyles[color],
+        isCentered && styles.centered,
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...textVariants,
+  centered: { textAlign: 'center' },
+});
+
+const useColorStyles = createStyleHook(palette =>
+  Object.fromEntries(
+    Object.entries(palette).map(([name, color]) => [name, { color }]),
+  ),
+);
