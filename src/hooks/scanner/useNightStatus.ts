@@ -14,6 +14,11 @@ export function useNightStatus() {
     today,
     minAge,
     latestBirthDate: getLatestPassingBirthDate({ today, minAge }),
-    counts: useStoreSelector(state => selectNightCounts(state, nightStart)),
+    admittedCount: useStoreSelector(
+      state => selectNightCounts(state, nightStart).admittedCount,
+    ),
+    deniedCount: useStoreSelector(
+      state => selectNightCounts(state, nightStart).deniedCount,
+    ),
   };
 }

@@ -10,7 +10,8 @@ import StorageNotices from '../errors/StorageNotices';
 
 export default function NightStatus() {
   const { t } = useTranslation();
-  const { today, minAge, latestBirthDate, counts } = useNightStatus();
+  const { today, minAge, latestBirthDate, admittedCount, deniedCount } =
+    useNightStatus();
   return (
     <>
       <ClockWarning />
@@ -28,7 +29,7 @@ export default function NightStatus() {
         />
         <DetailRow
           label={t('scan.tonight')}
-          value={t('scan.counts', { ...counts })}
+          value={t('scan.counts', { admittedCount, deniedCount })}
         />
       </View>
     </>
