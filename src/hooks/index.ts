@@ -1,7 +1,6 @@
 export { useCloseScreen } from './app/useCloseScreen';
 export { DevicesContext, useDevices } from './app/useDevices';
 export { useHardwareBack } from './app/useHardwareBack';
-export { useIsAfterFirstFrame } from './app/useIsAfterFirstFrame';
 export { useSingleFlight } from './app/useSingleFlight';
 export {
   useAccessStatus,

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, textVariants, usePalette } from '../../themes';
@@ -9,7 +8,7 @@ import ThemedText from '../texts/ThemedText';
 interface VerdictBannerProps {
   scan: Scan;
   /** Identifies the scan, for example by its time. */
-  caption: ReactNode;
+  caption: string;
 }
 
 export default function VerdictBanner({ scan, caption }: VerdictBannerProps) {

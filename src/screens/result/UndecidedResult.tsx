@@ -1,14 +1,12 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { ActionFooter, ScreenFrame, VerdictBanner } from '../../components';
-import { useIsAfterFirstFrame, type ScanResult } from '../../hooks';
-import { spacing } from '../../themes';
+import { useScanNumber, useTimeFormat, type ScanResult } from '../../hooks';
 import type { Scan } from '../../types';
 import DecisionButtons from './DecisionButtons';
+import { resultStyles } from './result-styles';
 import ResultDetails from './ResultDetails';
 import ResultLinks from './ResultLinks';
-import ScanCaption from './ScanCaption';
-
-const BLANK_LINE = '\u00a0';
 
 interface UndecidedResultProps {
   scan: Scan;
@@ -21,40 +19,32 @@ export default function UndecidedResult({
   result,
   onRescan,
 }: UndecidedResultProps) {
-  // The banner is painted first, without waiting for the rest to render.
-  const isBannerPainted = useIsAfterFirstFrame();
+  const { t } = useTranslation();
+  const { formatTime } = useTimeFormat();
+  const scanNumber = useScanNumber(scan);
+  const caption = t('result.scanLabel', {
+    number: scanNumber,
+    time: formatTime(scan.scannedAt),
+  });
 
   return (
     <ScreenFrame>
-      <ScrollView contentContainerStyle={styles.content}>
-        <VerdictBanner
-          scan={scan}
-          caption={isBannerPainted ? <ScanCaption scan={scan} /> : BLANK_LINE}
-        />
-        {isBannerPainted && <ResultDetails scan={scan} onRescan={onRescan} />}
+      <ScrollView contentContainerStyle={resultStyles.content}>
+        <VerdictBanner scan={scan} caption={caption} />
+        <ResultDetails scan={scan} onRescan={onRescan} />
       </ScrollView>
-      {isBannerPainted && (
-        <ActionFooter>
-          <ResultLinks
-            scanId={scan.id}
-            isDisabled={result.isInputLocked}
-            onScanNext={result.closeResult}
-          />
-          <DecisionButtons
-            verdict={scan.verdict}
-            isDisabled={result.isInputLocked}
-            onDecide={result.setDecision}
-          />
-        </ActionFooter>
-      )}
+      <ActionFooter>
+        <ResultLinks
+          scanId={scan.id}
+          isDisabled={result.isInputLocked}
+          onScanNext={result.closeResult}
+        />
+        <DecisionButtons
+          verdict={scan.verdict}
+          isDisabled={result.isInputLocked}
+          onDecide={result.setDecision}
+        />
+      </ActionFooter>
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-});

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useScanner } from '../../hooks';
 import PaywallContent from '../billing/PaywallContent';
 import ResultScreen from '../result/ResultScreen';
+import ResultTransition from '../result/ResultTransition';
 import AimingOverlay from './AimingOverlay';
 import BlockedScanLayout from './BlockedScanLayout';
 import CameraProblemPanel from './CameraProblemPanel';
@@ -58,7 +59,9 @@ export default function ScanScreen() {
       <View style={StyleSheet.absoluteFill}>
         {scanner.hasCamera && <Viewfinder {...scanner.viewfinderProps} />}
       </View>
-      {renderStep()}
+      <ResultTransition scan={scanner.resultScan}>
+        {renderStep()}
+      </ResultTransition>
     </View>
   );
 }

@@ -8,6 +8,7 @@ export async function expectVerdict(app, verdict) {
   if (await retryButton.isVisible()) {
     await retryButton.click();
   }
+  await app.getByTestId('decision-buttons').waitFor();
   await expect(banner).toContainText(verdict);
 }
 
