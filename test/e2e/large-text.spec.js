@@ -51,6 +51,16 @@ test.describe('at 320x568 with 200% text', () => {
     await expectToFitAtDoubleSize(app);
   });
 
+  test('the hint and the torch fit above the toggles', async ({ app }) => {
+    const hint = app.getByText(/^Move back/);
+    await hint.waitFor();
+    await expectToFitAtDoubleSize(app);
+    await expect(hint).toBeInViewport({ ratio: 1 });
+    await expect(app.getByRole('switch', { name: 'Torch' })).toBeInViewport({
+      ratio: 1,
+    });
+  });
+
   for (const [specimenName, verdict] of [
     ['long-name', 'PASS'],
     ['underage', 'FAIL'],

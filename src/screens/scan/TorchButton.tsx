@@ -25,6 +25,7 @@ const useStyles = createStyleHook(palette => ({
   button: {
     width: 56,
     height: 56,
+    alignSelf: 'flex-start',
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
