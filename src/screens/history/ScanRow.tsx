@@ -40,9 +40,7 @@ function ScanRow({ scan, onPress }: ScanRowProps) {
       onPress={() => onPress(scan)}
       testID="scan-row"
     >
-      <ThemedText variant="label" numberOfLines={2}>
-        {formatHolderName(scan, t)}
-      </ThemedText>
+      <ThemedText variant="label">{formatHolderName(scan, t)}</ThemedText>
       <ThemedText variant="caption" color="secondaryText">
         {summary}
       </ThemedText>
