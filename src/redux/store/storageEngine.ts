@@ -24,6 +24,15 @@ function saveState(database: Database, state: RootState): boolean {
   });
 }
 
+/** False also if the storage cannot be inspected. */
+function isStorageEmpty(storage: Devices['storage']): boolean {
+  try {
+    return !hasMainStore(storage);
+  } catch {
+    return false;
+  }
+}
+
 /**
  * The redux-persist storage engine. It passes loaded data to the store in an
  * action, not through `getItem`, because a load can finish after the gate opens.
@@ -37,18 +46,21 @@ export function createStorageEngine(
   /** Null until a load succeeds, so a failed load can overwrite nothing. */
   let database: Database | null = null;
   let isLoading = false;
+  const isFreshInstall = isStorageEmpty(storage);
 
-  async function hasPinHash(): Promise<boolean> {
-    return (await secrets.getSecret('pin-hash')) !== null;
+  /** True unless the keychain is known to hold no PIN. */
+  async function mayHavePin(): Promise<boolean> {
+    try {
+      return (await secrets.getSecret('pin-hash')) !== null;
+    } catch {
+      return true;
+    }
   }
 
   async function loadState(): Promise<void> {
     const { dispatch, getState } = getStore();
     const encryptionKey = await loadEncryptionKey(storage, secrets);
-    const [isPinSet] = await Promise.all([
-      hasPinHash().catch(() => true),
-      hasher.loadHashKey(),
-    ]);
+    const [isPinSet] = await Promise.all([mayHavePin(), hasher.loadHashKey()]);
     const openedDatabase = openDatabase(
       storage,
       encryptionKey,
@@ -63,17 +75,10 @@ export function createStorageEngine(
   }
 
   function continueWithoutStoredData(pin: { isPinSet: boolean }): void {
-    getStore().dispatch(failLoad(pin));
-    getStore().dispatch(recordFirstLaunch());
-  }
-
-  /** True unless the install is fresh or the keychain is known to hold no PIN. */
-  async function mayHavePin(): Promise<boolean> {
-    try {
-      return hasMainStore(storage) && (await hasPinHash());
-    } catch {
-      return true;
+    if (!isFreshInstall) {
+      getStore().dispatch(failLoad(pin));
     }
+    getStore().dispatch(recordFirstLaunch());
   }
 
   async function attemptLoad(): Promise<void> {
