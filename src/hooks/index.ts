@@ -42,7 +42,6 @@ export {
 } from './scanner/useScanResult';
 export { useScanner } from './scanner/useScanner';
 export { useScannerControls } from './scanner/useScannerControls';
-export { useFirstLaunch } from './settings/useFirstLaunch';
 export {
   useIsPinSet,
   usePinActions,
@@ -53,6 +52,7 @@ export { useSettings } from './settings/useSettings';
 export {
   useSettingsActions,
   type RecordCounts,
+  type VenueRules,
   type VenueSettings,
 } from './settings/useSettingsActions';
 export { useSettingsLock } from './settings/useSettingsLock';

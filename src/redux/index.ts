@@ -66,9 +66,11 @@ export {
   skipCardFront,
 } from './thunks/scanThunks';
 export {
+  completeFirstLaunch,
   previewRetentionChange,
   saveVenueSettings,
   type RecordCounts,
+  type VenueRules,
   type VenueSettings,
 } from './thunks/settingsThunks';
 export { flushPendingWrites } from './thunks/storageThunks';

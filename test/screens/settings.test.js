@@ -91,6 +91,17 @@ test('saving another rule keeps the mode chosen on Scan', async () => {
   expect(screen.getByRole('radio', { name: 'Deep' })).toBeChecked();
 });
 
+test('a new default mode replaces the mode chosen on Scan', async () => {
+  await pressControl('Back');
+  await pressControl('Deep', 'radio');
+  await pressControl('Quick', 'radio');
+  await pressControl('Settings');
+  await pressControl('Deep', 'radio');
+  await pressControl('Save');
+  await pressControl('Back');
+  expect(screen.getByRole('radio', { name: 'Deep' })).toBeChecked();
+});
+
 test('the appearance is stored without pressing Save', async () => {
   await pressControl('Light', 'radio');
   await relaunchToSettings();

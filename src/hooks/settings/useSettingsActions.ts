@@ -1,18 +1,22 @@
 import {
+  completeFirstLaunch,
   previewRetentionChange,
   purgeAllRecords,
   saveVenueSettings,
   updateSettings,
+  type VenueRules,
   type VenueSettings,
 } from '../../redux';
 import type { Appearance } from '../../types';
 import { useStoreDispatch } from '../app/useStore';
 
-export type { RecordCounts, VenueSettings } from '../../redux';
+export type { RecordCounts, VenueRules, VenueSettings } from '../../redux';
 
 export function useSettingsActions() {
   const dispatch = useStoreDispatch();
   return {
+    completeFirstLaunch: (rules: VenueRules) =>
+      dispatch(completeFirstLaunch(rules)),
     previewRetentionChange: (retentionDays: number | null) =>
       dispatch(previewRetentionChange(retentionDays)),
     saveVenueSettings: (settings: VenueSettings) =>

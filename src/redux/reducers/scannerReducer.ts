@@ -2,7 +2,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LicenseReading } from '../../screening';
 import type { DocumentType, ScanMode } from '../../types';
 import { addScan } from './scansReducer';
-import { updateSettings } from './settingsReducer';
 
 /** A Deep Scan whose barcode is read and whose card front is not. */
 export interface PendingLicense {
@@ -37,6 +36,9 @@ const scannerSlice = createSlice({
     setScanMode(state, action: PayloadAction<ScanMode>) {
       state.modeOverride = action.payload;
     },
+    resetScanMode(state) {
+      state.modeOverride = null;
+    },
     toggleTorch(state) {
       state.isTorchOn = !state.isTorchOn;
     },
@@ -56,22 +58,17 @@ const scannerSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder
-      .addCase(addScan, (state, action) => {
-        state.pendingLicense = null;
-        state.resultScanId = action.payload.id;
-      })
-      .addCase(updateSettings, (state, action) => {
-        if (action.payload.defaultMode !== undefined) {
-          state.modeOverride = null;
-        }
-      });
+    builder.addCase(addScan, (state, action) => {
+      state.pendingLicense = null;
+      state.resultScanId = action.payload.id;
+    });
   },
 });
 
 export const {
   setDocType,
   setScanMode,
+  resetScanMode,
   toggleTorch,
   requestCardFront,
   closeResult,

@@ -1,14 +1,15 @@
+import { toIsoDateTime } from '../../services';
 import type { Settings } from '../../types';
+import { resetScanMode } from '../reducers/scannerReducer';
 import { updateSettings } from '../reducers/settingsReducer';
 import { selectExpiredRecordCounts } from '../selectors/scanSelectors';
 import { selectSettings } from '../selectors/settingsSelectors';
 import type { Thunk } from '../store/storeTypes';
 import { purgeExpiredRecords } from './purgeThunks';
 
-export type VenueSettings = Pick<
-  Settings,
-  'minAge' | 'retentionDays' | 'defaultMode'
->;
+export type VenueRules = Pick<Settings, 'minAge' | 'retentionDays'>;
+
+export type VenueSettings = VenueRules & Pick<Settings, 'defaultMode'>;
 
 export interface RecordCounts {
   scanCount: number;
@@ -37,16 +38,21 @@ export function previewRetentionChange(
 }
 
 /** Also purges the records that are expired under the saved retention. */
-export function saveVenueSettings({
-  defaultMode,
-  ...rules
-}: VenueSettings): Thunk {
+export function saveVenueSettings(settings: VenueSettings): Thunk {
   return (dispatch, getState) => {
-    dispatch(updateSettings(rules));
-    // An update that includes `defaultMode` resets the mode chosen on Scan.
-    if (defaultMode !== selectSettings(getState()).defaultMode) {
-      dispatch(updateSettings({ defaultMode }));
+    if (settings.defaultMode !== selectSettings(getState()).defaultMode) {
+      dispatch(resetScanMode());
     }
+    dispatch(updateSettings(settings));
+    dispatch(purgeExpiredRecords());
+  };
+}
+
+/** Saves `rules` with the accepted disclaimer, then purges expired records. */
+export function completeFirstLaunch(rules: VenueRules): Thunk {
+  return (dispatch, _getState, { devices }) => {
+    const disclaimerAcceptedAt = toIsoDateTime(devices.clock.getTime());
+    dispatch(updateSettings({ ...rules, disclaimerAcceptedAt }));
     dispatch(purgeExpiredRecords());
   };
 }

@@ -8,13 +8,12 @@ import {
   useStorageStatus,
   type RecordCounts,
 } from '../../hooks';
-import GuardedDeleteDialog from '../pin/GuardedDeleteDialog';
-import { formatRecordCounts } from './format-record-counts';
 import {
   toSettingsFormValues,
   toVenueSettings,
   type SettingsFormValues,
 } from './settings-form';
+import ShorterRetentionDialog from './ShorterRetentionDialog';
 
 /** Saves the settings form, after a confirmation if that would delete records. */
 export default function SaveFooter() {
@@ -58,12 +57,8 @@ export default function SaveFooter() {
         onPress={handleSubmit(requestSave)}
       />
       {expiringCounts !== null && (
-        <GuardedDeleteDialog
-          title={t('settings.shorterRetention.title')}
-          message={t('settings.shorterRetention.message', {
-            records: formatRecordCounts(t, expiringCounts),
-          })}
-          confirmLabel={t('settings.shorterRetention.confirm')}
+        <ShorterRetentionDialog
+          expiringCounts={expiringCounts}
           onConfirm={saveForm}
           onCancel={() => setExpiringCounts(null)}
         />

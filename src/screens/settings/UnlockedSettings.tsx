@@ -3,7 +3,8 @@ import { Card, Disclaimer, ScrollBody, ThemedText } from '../../components';
 import PurchaseControls from '../billing/PurchaseControls';
 import { useAccessSummary } from '../billing/useAccessSummary';
 import PinControls from '../pin/PinControls';
-import VenueRulesFields from '../venue-rules/VenueRulesFields';
+import MinAgeField from '../venue-rules/MinAgeField';
+import RetentionFields from '../venue-rules/RetentionFields';
 import AppearanceControl from './AppearanceControl';
 import DefaultModeField from './DefaultModeField';
 import PurgeControls from './PurgeControls';
@@ -18,7 +19,8 @@ export default function UnlockedSettings() {
     <>
       <ScrollBody>
         <SettingsSection title={t('settings.rulesTitle')}>
-          <VenueRulesFields />
+          <MinAgeField />
+          <RetentionFields />
           <DefaultModeField />
         </SettingsSection>
         <SettingsSection title={t('settings.appearanceTitle')}>

@@ -1,7 +1,5 @@
 import { DEFAULT_RETENTION_DAYS } from '../../constants';
-import type { Settings } from '../../types';
-
-export type VenueRules = Pick<Settings, 'minAge' | 'retentionDays'>;
+import type { VenueRules } from '../../hooks';
 
 export interface VenueRulesFormValues {
   minAge: string;
@@ -33,7 +31,7 @@ export function toVenueRulesFormValues(
   };
 }
 
-/** `values` must have passed the validation in `VenueRulesFields`. */
+/** `values` must have passed their fields' validation. */
 export function toVenueRules(values: VenueRulesFormValues): VenueRules {
   return {
     minAge: parseWholeNumber(values.minAge),

@@ -1,23 +1,15 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Checkbox, TextField } from '../../components';
-import { MIN_AGE_RANGE, RETENTION_DAYS_RANGE } from '../../constants';
+import { RETENTION_DAYS_RANGE } from '../../constants';
 import {
   isWholeNumberInRange,
   type VenueRulesFormValues,
 } from './venue-rules-form';
 
 /** Requires a `FormProvider` whose values include `VenueRulesFormValues`. */
-export default function VenueRulesFields() {
+export default function RetentionFields() {
   const { t } = useTranslation();
-  const minAge = useController<VenueRulesFormValues, 'minAge'>({
-    name: 'minAge',
-    rules: {
-      validate: text =>
-        isWholeNumberInRange(text, MIN_AGE_RANGE) ||
-        t('common.venueRules.minAgeError', MIN_AGE_RANGE),
-    },
-  });
   const retentionDays = useController<VenueRulesFormValues, 'retentionDays'>({
     name: 'retentionDays',
     rules: {
@@ -34,16 +26,6 @@ export default function VenueRulesFields() {
 
   return (
     <>
-      <TextField
-        ref={minAge.field.ref}
-        label={t('common.venueRules.minAge')}
-        hint={t('common.venueRules.minAgeHint', MIN_AGE_RANGE)}
-        error={minAge.fieldState.error?.message}
-        icon="door"
-        inputMode="numeric"
-        value={minAge.field.value}
-        onChangeText={minAge.field.onChange}
-      />
       {!keepUntilDeleted.field.value && (
         <TextField
           ref={retentionDays.field.ref}
