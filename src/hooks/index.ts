@@ -48,6 +48,7 @@ export {
   usePinLockout,
   type PinCheckResult,
 } from './settings/usePin';
+export { useRetentionConfirmation } from './settings/useRetentionConfirmation';
 export { useSettings } from './settings/useSettings';
 export {
   useSettingsActions,

@@ -1,6 +1,5 @@
 import {
   completeFirstLaunch,
-  previewRetentionChange,
   purgeAllRecords,
   saveVenueSettings,
   updateSettings,
@@ -17,8 +16,6 @@ export function useSettingsActions() {
   return {
     completeFirstLaunch: (rules: VenueRules) =>
       dispatch(completeFirstLaunch(rules)),
-    previewRetentionChange: (retentionDays: number | null) =>
-      dispatch(previewRetentionChange(retentionDays)),
     saveVenueSettings: (settings: VenueSettings) =>
       dispatch(saveVenueSettings(settings)),
     setAppearance: (appearance: Appearance) =>

@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import {
   ActionFooter,
   MessagePanel,
@@ -11,9 +9,9 @@ import {
 } from '../../components';
 import {
   useIsPinSet,
+  useRetentionConfirmation,
   useSettings,
   useSettingsActions,
-  type RecordCounts,
   type VenueRules,
 } from '../../hooks';
 import ShorterRetentionDialog from '../settings/ShorterRetentionDialog';
@@ -29,10 +27,10 @@ export default function VenueRulesStep() {
   const { t } = useTranslation();
   const settings = useSettings();
   const isPinSet = useIsPinSet();
-  const { completeFirstLaunch, previewRetentionChange } = useSettingsActions();
+  const { completeFirstLaunch } = useSettingsActions();
   const form = useForm({ defaultValues: toVenueRulesFormValues(settings) });
-  const [expiringCounts, setExpiringCounts] = useState<RecordCounts | null>(
-    null,
+  const confirmation = useRetentionConfirmation(() =>
+    completeFirstLaunch(getRules()),
   );
 
   function getRules(): VenueRules {
@@ -43,14 +41,7 @@ export default function VenueRulesStep() {
   }
 
   function submitRules() {
-    Keyboard.dismiss();
-    const rules = getRules();
-    const counts = previewRetentionChange(rules.retentionDays);
-    if (counts === null) {
-      completeFirstLaunch(rules);
-    } else {
-      setExpiringCounts(counts);
-    }
+    confirmation.requestSave(getRules().retentionDays);
   }
 
   return (
@@ -76,11 +67,11 @@ export default function VenueRulesStep() {
           onPress={form.handleSubmit(submitRules)}
         />
       </ActionFooter>
-      {expiringCounts !== null && (
+      {confirmation.expiringCounts !== null && (
         <ShorterRetentionDialog
-          expiringCounts={expiringCounts}
-          onConfirm={() => completeFirstLaunch(getRules())}
-          onCancel={() => setExpiringCounts(null)}
+          expiringCounts={confirmation.expiringCounts}
+          onConfirm={confirmation.confirmSave}
+          onCancel={confirmation.cancelSave}
         />
       )}
     </FormProvider>

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ActionFooter, PillButton } from '../../components';
 import {
+  useRetentionConfirmation,
   useSettingsActions,
   useStorageStatus,
-  type RecordCounts,
 } from '../../hooks';
 import {
   toSettingsFormValues,
@@ -20,10 +19,8 @@ export default function SaveFooter() {
   const { t } = useTranslation();
   const { formState, getValues, handleSubmit, reset } =
     useFormContext<SettingsFormValues>();
-  const { previewRetentionChange, saveVenueSettings } = useSettingsActions();
-  const [expiringCounts, setExpiringCounts] = useState<RecordCounts | null>(
-    null,
-  );
+  const { saveVenueSettings } = useSettingsActions();
+  const confirmation = useRetentionConfirmation(saveForm);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { hasSaveFailed } = useStorageStatus();
   const isSaved = hasSubmitted && !hasSaveFailed && !formState.isDirty;
@@ -32,20 +29,11 @@ export default function SaveFooter() {
     const settings = toVenueSettings(getValues());
     saveVenueSettings(settings);
     reset(toSettingsFormValues(settings));
-    setExpiringCounts(null);
     setHasSubmitted(true);
   }
 
-  function requestSave(values: SettingsFormValues) {
-    Keyboard.dismiss();
-    const counts = previewRetentionChange(
-      toVenueSettings(values).retentionDays,
-    );
-    if (counts === null) {
-      saveForm();
-    } else {
-      setExpiringCounts(counts);
-    }
+  function submitForm(values: SettingsFormValues) {
+    confirmation.requestSave(toVenueSettings(values).retentionDays);
   }
 
   return (
@@ -54,13 +42,13 @@ export default function SaveFooter() {
         label={isSaved ? t('settings.saved') : t('common.save')}
         variant={formState.isDirty ? 'primary' : 'secondary'}
         isDisabled={!formState.isDirty}
-        onPress={handleSubmit(requestSave)}
+        onPress={handleSubmit(submitForm)}
       />
-      {expiringCounts !== null && (
+      {confirmation.expiringCounts !== null && (
         <ShorterRetentionDialog
-          expiringCounts={expiringCounts}
-          onConfirm={saveForm}
-          onCancel={() => setExpiringCounts(null)}
+          expiringCounts={confirmation.expiringCounts}
+          onConfirm={confirmation.confirmSave}
+          onCancel={confirmation.cancelSave}
         />
       )}
     </ActionFooter>
