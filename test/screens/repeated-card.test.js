@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createPayload } from '../support/documents';
+import { selectOption, submitIncidentForm } from '../support/record-screens';
 import {
   advanceTimers,
   launchToScan,
@@ -118,5 +120,24 @@ describe('repeat notice', () => {
     await showBarcode(devices, createPayload('of-age', { jurisdiction: 'ON' }));
     expect(getVerdict()).toBe('PASS');
     expect(screen.queryByText('Same ID seen earlier')).toBeNull();
+  });
+});
+
+describe('with a linked incident', () => {
+  beforeEach(async () => {
+    await pressControl('Log incident');
+    await selectOption('Category', 'Altercation');
+    await submitIncidentForm();
+    await pressControl('Deny');
+  });
+
+  test.each([
+    [1, 'PASS. Age 34. Same ID seen earlier. Incident linked to this ID'],
+    [13, 'PASS. Age 34. Incident linked to this ID'],
+  ])('a scan %i hours later announces %j', async (hourCount, expectedText) => {
+    await showAgainAfter(hourCount * HOUR_MS);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expectedText,
+    );
   });
 });

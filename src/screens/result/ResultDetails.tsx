@@ -25,7 +25,10 @@ export default function ResultDetails({ scan, onRescan }: ResultDetailsProps) {
     t(`common.verdict.${scan.verdict}`),
     formatAge(scan, t),
     ...scan.flags.map(flag => t(`common.flag.${flag.code}`)),
-    ...(repeatNotice ? [t('result.repeat.seenTitle')] : []),
+    ...(repeatNotice?.previousScan ? [t('result.repeat.seenTitle')] : []),
+    ...(repeatNotice?.incidents.length
+      ? [t('result.repeat.incidentTitle')]
+      : []),
   ].join('. ');
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(announcement);
