@@ -9,6 +9,7 @@ import {
 import {
   createTestDevices,
   launchApp,
+  launchToVenueRules,
   pressControl,
   relaunchApp,
 } from '../support/render-app';
@@ -21,9 +22,7 @@ async function launchWithUnreadableSettings({ pin } = {}) {
   const devices = await storeRecords({ scans: [OLD_SCAN], pin });
   const storageKey = await devices.secrets.getSecret('storage-key');
   devices.storage.openStore('main', storageKey).setValue('settings', '{');
-  await launchApp(devices);
-  await pressControl('I understand', 'checkbox');
-  await pressControl('Continue');
+  await launchToVenueRules(devices);
   return devices;
 }
 

@@ -2,15 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   launchApp,
   launchToScan,
+  launchToVenueRules,
   pressControl,
   relaunchApp,
 } from '../support/render-app';
-
-async function launchToVenueRules() {
-  await launchApp();
-  await pressControl('I understand', 'checkbox');
-  await pressControl('Continue');
-}
 
 test('Continue is disabled until "I understand" is ticked', async () => {
   await launchApp();

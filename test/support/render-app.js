@@ -100,11 +100,15 @@ export async function relaunchApp(devices) {
   await launchApp(devices);
 }
 
-/** Launches a fresh install and completes first launch with the default rules. */
-export async function launchToScan(devices = createTestDevices()) {
+export async function launchToVenueRules(devices = createTestDevices()) {
   await launchApp(devices);
   await pressControl('I understand', 'checkbox');
   await pressControl('Continue');
+}
+
+/** Launches a fresh install and completes first launch with the default rules. */
+export async function launchToScan(devices = createTestDevices()) {
+  await launchToVenueRules(devices);
   await pressControl('Start scanning');
   return devices;
 }

@@ -87,6 +87,5 @@ export function createFeedControls(
     showPicture,
     showWebcam,
     removeDocument: () => setFeed(null),
-    /** The barcode payload or machine-readable zone of the last specimen. */
   };
 }
